@@ -1,0 +1,18 @@
+import type { CountryCode } from 'libphonenumber-js';
+
+export interface AppConfig {
+  /** Origin at which clients reach this server, without a trailing slash. */
+  publicUrl: string;
+  /** Origins whose pages may call the API. */
+  corsOrigins: (string | RegExp)[];
+  /** Number of reverse proxies in front of the server. */
+  trustedProxyCount: number;
+  /** Key for signed URLs and keyed hashes. */
+  signingSecret: string;
+  currencyCode: string;
+  timeZone: string;
+  /** Region of a phone number that has no `+` prefix and whose request names no region. */
+  defaultPhoneRegion: CountryCode;
+  /** Lower-case addresses whose accounts get the admin role. */
+  adminEmails: string[];
+}

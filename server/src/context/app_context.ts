@@ -1,0 +1,16 @@
+import type { Logger } from 'pino';
+import type { Database } from '../db/database.ts';
+import type { Clock } from '../providers/clock.ts';
+import type { GoogleVerifier } from '../providers/google_verifier.ts';
+import type { EventBus } from '../realtime/event_bus.ts';
+import type { AppConfig } from './app_config.ts';
+
+/** Everything that a service needs. An entry point builds it from real providers or from fakes. */
+export interface AppContext {
+  config: AppConfig;
+  database: Database;
+  clock: Clock;
+  logger: Logger;
+  eventBus: EventBus;
+  googleVerifier: GoogleVerifier;
+}

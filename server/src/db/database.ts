@@ -1,0 +1,28 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** The connection pool or an open transaction. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+const MAX_CONNECTION_COUNT = 10;
+const CONNECTION_TIMEOUT_MS = 15_000;
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: MAX_CONNECTION_COUNT,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without these listeners a dropped connection, idle or checked out, is an uncaught exception.
+  pool.on('error', (error) => logger.debug({ err: error }, 'Idle database connection left the pool'));
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ err: error }, 'Database connection failed'));
+  });
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return drizzle({ client: pool, casing: 'snake_case' });
+}

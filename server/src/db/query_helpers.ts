@@ -1,0 +1,49 @@
+import { hash } from 'node:crypto';
+import pg from 'pg';
+import type { Database } from './database.ts';
+
+/** Builds a query once per pool. Building SQL costs more than running it, so frequent queries are prepared. */
+export function definePreparedQuery<Query>(prepareQuery: (database: Database) => Query): (database: Database) => Query {
+  const queryByDatabase = new WeakMap<Database, Query>();
+  return (database) => {
+    const query = queryByDatabase.get(database) ?? prepareQuery(database);
+    queryByDatabase.set(database, query);
+    return query;
+  };
+}
+
+interface PreparableQuery<Query> {
+  toSQL(): { sql: string };
+  prepare(statementName: string): Query;
+}
+
+/** Prepares one statement for each `variant`: a small set of flags that choose clauses, never a user's values. */
+export function definePreparedQueryVariants<Variant, Query>(
+  buildQuery: (database: Database, variant: Variant) => PreparableQuery<Query>,
+): (database: Database, variant: Variant) => Query {
+  const getQueryCache = definePreparedQuery(() => new Map<string, Query>());
+  return (database, variant) => {
+    const queryByVariant = getQueryCache(database);
+    const variantKey = JSON.stringify(variant);
+    let query = queryByVariant.get(variantKey);
+    if (!query) {
+      const builder = buildQuery(database, variant);
+      query = builder.prepare(hash('sha1', builder.toSQL().sql));
+      queryByVariant.set(variantKey, query);
+    }
+    return query;
+  };
+}
+
+/** Returns the row of a statement that always yields one, such as `INSERT … RETURNING`. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`Expected exactly 1 row, received ${rows.length}`);
+  }
+  return row;
+}
+
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof Error && error.cause instanceof pg.DatabaseError && error.cause.constraint === constraintName;
+}

@@ -1,0 +1,9 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+/**
+ * True when `searchText`, a column generated with `to_search_text`, holds the words of `query` in order.
+ * Case, accents and apostrophes are ignored, and LIKE wildcards in `query` are literal.
+ */
+export function matchSearchText(searchText: SQLWrapper, query: SQLWrapper | string): SQL {
+  return sql`${searchText} like to_search_pattern(${query})`;
+}

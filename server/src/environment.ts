@@ -1,0 +1,51 @@
+import { getCountries } from 'libphonenumber-js';
+import { z } from 'zod';
+import type { AppConfig } from './context/app_config.ts';
+import { timeZoneSchema } from './http/common_schemas.ts';
+
+const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+const originSchema = z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin);
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
+  PUBLIC_URL: originSchema,
+  SIGNING_SECRET: z.string().min(32),
+  GOOGLE_CLIENT_IDS: listSchema.pipe(z.array(z.string()).min(1)),
+  ADMIN_EMAILS: listSchema.pipe(z.array(z.email().toLowerCase())).default([]),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  WEB_DIRECTORY: z.string().optional(),
+  CORS_ORIGINS: listSchema.pipe(z.array(originSchema)).default([]),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  CURRENCY_CODE: z.enum(Intl.supportedValuesOf('currency'), 'Expected an ISO 4217 code').default('USD'),
+  TIME_ZONE: timeZoneSchema.default('UTC'),
+  DEFAULT_PHONE_REGION: z.enum(getCountries(), 'Expected an ISO 3166-1 alpha-2 code').default('US'),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Environment = z.infer<typeof environmentSchema>;
+
+/** Throws one error that names every missing or invalid variable. An empty variable counts as unset. */
+export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
+  const setVariables = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
+  const parsed = environmentSchema.safeParse(setVariables, {
+    error: (issue) => (issue.input === undefined ? 'Required' : undefined),
+  });
+  if (parsed.success) return parsed.data;
+
+  const problems = parsed.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
+  throw new Error(`Invalid configuration. ${problems.join('; ')}`);
+}
+
+export function toAppConfig(environment: Environment): AppConfig {
+  return {
+    publicUrl: environment.PUBLIC_URL,
+    corsOrigins: environment.CORS_ORIGINS,
+    trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
+    signingSecret: environment.SIGNING_SECRET,
+    currencyCode: environment.CURRENCY_CODE,
+    timeZone: environment.TIME_ZONE,
+    defaultPhoneRegion: environment.DEFAULT_PHONE_REGION,
+    adminEmails: environment.ADMIN_EMAILS,
+  };
+}

@@ -1,0 +1,32 @@
+import { addressModule } from './modules/addresses/address_module.ts';
+import { authModule } from './modules/auth/auth_module.ts';
+import { checkoutModule } from './modules/checkout/checkout_module.ts';
+import { courierModule } from './modules/couriers/courier_module.ts';
+import { discoveryModule } from './modules/discovery/discovery_module.ts';
+import type { FeatureModule } from './modules/feature_module.ts';
+import { menuModule } from './modules/menus/menu_module.ts';
+import { orderModule } from './modules/orders/order_module.ts';
+import { staffModule } from './modules/staff/staff_module.ts';
+import { systemModule } from './modules/system/system_module.ts';
+import { userModule } from './modules/users/user_module.ts';
+import { venueModule } from './modules/venues/venue_module.ts';
+import { walletModule } from './modules/wallet/wallet_module.ts';
+
+export const featureModules: FeatureModule[] = [
+  addressModule,
+  authModule,
+  checkoutModule,
+  courierModule,
+  discoveryModule,
+  menuModule,
+  orderModule,
+  staffModule,
+  systemModule,
+  userModule,
+  venueModule,
+  walletModule,
+];
+
+export const routes = featureModules.flatMap((feature) => feature.routes ?? []);
+export const jobs = featureModules.flatMap((feature) => feature.jobs ?? []);
+export const clientEvents = featureModules.flatMap((feature) => feature.clientEvents ?? []);

@@ -1,0 +1,45 @@
+/** Every error code of the API, with its HTTP status. The app maps each code to the user's words. */
+export const STATUS_BY_ERROR_CODE = {
+  // General
+  validation_failed: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  not_found: 404,
+  payload_too_large: 413,
+  idempotency_key_reused: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  provider_unavailable: 503,
+
+  // Accounts
+  invalid_id_token: 401,
+  account_suspended: 403,
+  username_taken: 409,
+  invalid_phone: 422,
+  address_limit_reached: 422,
+
+  // Checkout
+  venue_closed: 409,
+  item_unavailable: 409,
+  option_unavailable: 409,
+  price_changed: 409,
+  invalid_option_selection: 422,
+  below_minimum_order: 422,
+  address_required: 422,
+  outside_delivery_radius: 422,
+  schedule_too_soon: 422,
+  schedule_too_far: 422,
+  schedule_outside_hours: 422,
+
+  // Payments
+  insufficient_balance: 409,
+
+  // Orders and couriers
+  invalid_transition: 409,
+  order_not_rateable: 409,
+  job_unavailable: 409,
+  job_limit_reached: 409,
+  courier_off_duty: 409,
+} as const;
+
+export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;

@@ -1,0 +1,13 @@
+import type { AppContext } from '../src/context/app_context.ts';
+import { jobs } from '../src/feature_modules.ts';
+import type { FakeClock } from './fakes/fake_clock.ts';
+
+/** A context whose providers are fakes, with their controls. */
+export interface DevContext extends AppContext {
+  clock: FakeClock;
+}
+
+export async function advanceClockAndRunJobs(context: DevContext, seconds: number): Promise<void> {
+  context.clock.advanceSeconds(seconds);
+  for (const job of jobs) await job(context);
+}

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { instantSchema } from '../src/http/common_schemas.ts';
+import { defineRoute, type Route } from '../src/http/route.ts';
+import { advanceClockAndRunJobs, type DevContext } from './dev_context.ts';
+
+const MAX_ADVANCE_SECONDS = 20 * 365 * 24 * 3600;
+
+export function createDevRoutes(context: DevContext): Route[] {
+  return [
+    defineRoute({
+      method: 'post',
+      path: '/dev/clock',
+      operationId: 'advanceClock',
+      summary: "Move the server's clock and run the due jobs",
+      access: 'public',
+      body: z.object({ advanceSeconds: z.number().min(0).max(MAX_ADVANCE_SECONDS) }),
+      result: z.object({ now: instantSchema }),
+      async handler({ body }) {
+        await advanceClockAndRunJobs(context, body.advanceSeconds);
+        return { now: context.clock.getNow() };
+      },
+    }),
+  ];
+}

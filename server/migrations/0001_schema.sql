@@ -1,0 +1,236 @@
+CREATE TABLE "rate_limit_counters" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "addresses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"line" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"note" text,
+	"is_approximate" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "on_duty_couriers" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"earth_point" "cube" GENERATED ALWAYS AS (to_earth_point("on_duty_couriers"."lat", "on_duty_couriers"."lng")) STORED
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"resource_id" uuid NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "menu_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"price" bigint NOT NULL,
+	"allergens" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"options" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"option_groups" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"available" boolean DEFAULT true NOT NULL,
+	"photo_media_id" uuid,
+	"sort_index" integer NOT NULL,
+	"archived_at" timestamp (3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (to_search_text(array["menu_items"."name"])) STORED
+);
+--> statement-breakpoint
+CREATE TABLE "order_status_changes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"actor_id" uuid,
+	"reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"short_code" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"venue_name" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"mode" text NOT NULL,
+	"scheduled_for" timestamp (3) with time zone,
+	"address" jsonb,
+	"kitchen_note" text,
+	"courier_note" text,
+	"subtotal" bigint NOT NULL,
+	"delivery_fee" bigint NOT NULL,
+	"discount" bigint NOT NULL,
+	"total" bigint NOT NULL,
+	"wallet_used" bigint NOT NULL,
+	"cashback_amount" bigint NOT NULL,
+	"payment_method" text NOT NULL,
+	"status" text NOT NULL,
+	"status_changed_at" timestamp (3) with time zone NOT NULL,
+	"release_at" timestamp (3) with time zone,
+	"is_release_announced" boolean DEFAULT false NOT NULL,
+	"answer_due_at" timestamp (3) with time zone,
+	"preparation_due_at" timestamp (3) with time zone,
+	"courier_id" uuid,
+	"courier_lat" double precision,
+	"courier_lng" double precision,
+	"rating" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "orders_total" CHECK ("orders"."total" = "orders"."subtotal" - "orders"."discount" + "orders"."delivery_fee"),
+	CONSTRAINT "orders_discount_range" CHECK ("orders"."discount" between 0 and "orders"."subtotal"),
+	CONSTRAINT "orders_wallet_used_range" CHECK ("orders"."wallet_used" between 0 and "orders"."total"),
+	CONSTRAINT "orders_rating_range" CHECK ("orders"."rating" between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"method" text NOT NULL,
+	"wallet_amount" bigint NOT NULL,
+	"charge_amount" bigint NOT NULL,
+	"is_charge_collected" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payments_amounts_not_negative" CHECK ("payments"."wallet_amount" >= 0 and "payments"."charge_amount" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"destination" text NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "refunds_amount_positive" CHECK ("refunds"."amount" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"google_subject" text,
+	"name" text NOT NULL,
+	"username" text NOT NULL,
+	"phone" text,
+	"bio" text,
+	"roles" text[] DEFAULT '{}' NOT NULL,
+	"level" text DEFAULT 'silver' NOT NULL,
+	"completed_orders" integer DEFAULT 0 NOT NULL,
+	"wallet_balance" bigint DEFAULT 0 NOT NULL,
+	"referral_code" text NOT NULL,
+	"student_status" text DEFAULT 'none' NOT NULL,
+	"student_expiry" date,
+	"map_visible" boolean DEFAULT false NOT NULL,
+	"suspended_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_google_subject_unique" UNIQUE("google_subject"),
+	CONSTRAINT "users_username_unique" UNIQUE("username"),
+	CONSTRAINT "users_referral_code_unique" UNIQUE("referral_code"),
+	CONSTRAINT "users_wallet_balance_not_negative" CHECK ("users"."wallet_balance" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "favorite_venues" (
+	"user_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	CONSTRAINT "favorite_venues_user_id_venue_id_pk" PRIMARY KEY("user_id","venue_id")
+);
+--> statement-breakpoint
+CREATE TABLE "venues" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"type" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"cuisines" text[] DEFAULT '{}' NOT NULL,
+	"cover_media_id" uuid,
+	"address_line" text NOT NULL,
+	"area_name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"time_zone" text NOT NULL,
+	"opening_hours" jsonb NOT NULL,
+	"open_week_minutes" "int4multirange" NOT NULL,
+	"is_paused" boolean DEFAULT false NOT NULL,
+	"paused_until" timestamp (3) with time zone,
+	"delivery_radius_km" double precision NOT NULL,
+	"delivery_fee" bigint NOT NULL,
+	"min_order" bigint NOT NULL,
+	"accepts_bookings" boolean DEFAULT false NOT NULL,
+	"table_discount_pct" integer DEFAULT 0 NOT NULL,
+	"seat_capacity" integer DEFAULT 40 NOT NULL,
+	"staff_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"is_published" boolean DEFAULT true NOT NULL,
+	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"earth_point" "cube" GENERATED ALWAYS AS (to_earth_point("venues"."lat", "venues"."lng")) STORED,
+	"search_text" text GENERATED ALWAYS AS (to_search_text(array_prepend("venues"."name", "venues"."cuisines"))) STORED
+);
+--> statement-breakpoint
+CREATE TABLE "wallet_transactions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"kind" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"reason" text,
+	"actor_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "wallet_transactions_amount_not_zero" CHECK ("wallet_transactions"."amount" <> 0)
+);
+--> statement-breakpoint
+CREATE TABLE "oversized_bus_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"message" json NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "on_duty_couriers" ADD CONSTRAINT "on_duty_couriers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_status_changes" ADD CONSTRAINT "order_status_changes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_status_changes" ADD CONSTRAINT "order_status_changes_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorite_venues" ADD CONSTRAINT "favorite_venues_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorite_venues" ADD CONSTRAINT "favorite_venues_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_transactions" ADD CONSTRAINT "wallet_transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_transactions" ADD CONSTRAINT "wallet_transactions_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
+CREATE INDEX "on_duty_couriers_earth_point_index" ON "on_duty_couriers" USING gist ("earth_point");--> statement-breakpoint
+CREATE INDEX "menu_items_venue_id_sort_index_index" ON "menu_items" USING btree ("venue_id","sort_index");--> statement-breakpoint
+CREATE INDEX "menu_items_search_index" ON "menu_items" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "order_status_changes_order_id_index" ON "order_status_changes" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "orders_user_id_id_index" ON "orders" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "orders_venue_id_status_index" ON "orders" USING btree ("venue_id","status");--> statement-breakpoint
+CREATE INDEX "orders_courier_id_status_index" ON "orders" USING btree ("courier_id","status");--> statement-breakpoint
+CREATE INDEX "orders_status_answer_due_at_index" ON "orders" USING btree ("status","answer_due_at");--> statement-breakpoint
+CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "refunds_payment_id_index" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "venues_earth_point_index" ON "venues" USING gist ("earth_point");--> statement-breakpoint
+CREATE INDEX "venues_staff_ids_index" ON "venues" USING gin ("staff_ids");--> statement-breakpoint
+CREATE INDEX "wallet_transactions_user_id_id_index" ON "wallet_transactions" USING btree ("user_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "wallet_transactions_once" ON "wallet_transactions" USING btree ("user_id","kind","ref_id") WHERE "wallet_transactions"."kind" <> 'refund';

@@ -1,0 +1,104 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { getDistance } from 'geolib';
+import type { AppContext } from '../../context/app_context.ts';
+import { definePreparedQuery } from '../../db/query_helpers.ts';
+import { ApiError, createFieldError } from '../../http/api_error.ts';
+import { getAddress } from '../addresses/address_service.ts';
+import { calculateCashback } from '../loyalty/loyalty_rules.ts';
+import { menuItems } from '../menus/menu_tables.ts';
+import type { OrderDraft } from '../orders/order_creation.ts';
+import type { OrderAddress, OrderLine } from '../orders/order_snapshot_schemas.ts';
+import { getUserRow } from '../users/user_queries.ts';
+import { isWithinDeliveryRadius } from '../venues/delivery_rules.ts';
+import { getVisibleVenue } from '../venues/venue_access.ts';
+import type { VenueRow } from '../venues/venue_tables.ts';
+import type { Cart, CartLine } from './checkout_schemas.ts';
+import { calculateSubtotal, priceLines } from './line_pricing.ts';
+import { assertOrderTime } from './schedule_rules.ts';
+
+export interface PricedCart {
+  venue: VenueRow;
+  draft: OrderDraft;
+}
+
+const prepareCartItemQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(menuItems)
+    .where(
+      and(eq(menuItems.venueId, sql.placeholder('venueId')), sql`${menuItems.id} = any(${sql.placeholder('itemIds')})`),
+    )
+    .prepare('cart_items'),
+);
+
+export async function priceCartLines(
+  { database }: AppContext,
+  venueId: string,
+  lines: CartLine[],
+): Promise<OrderLine[]> {
+  const menu = await prepareCartItemQuery(database).execute({ venueId, itemIds: lines.map(({ itemId }) => itemId) });
+  return priceLines(lines, menu);
+}
+
+async function getDeliveryAddress(
+  context: AppContext,
+  userId: string,
+  cart: Cart,
+  venue: VenueRow,
+): Promise<OrderAddress> {
+  if (!cart.addressId) throw createFieldError('address_required', 'addressId', 'Required for mode delivery');
+  const address = await getAddress(context, userId, cart.addressId);
+  const distanceMeters = getDistance(venue, address);
+  if (!isWithinDeliveryRadius(venue, distanceMeters)) {
+    const message = `The address is ${distanceMeters} m away, outside deliveryRadiusKm ${venue.deliveryRadiusKm}`;
+    throw createFieldError('outside_delivery_radius', 'addressId', message);
+  }
+  return address;
+}
+
+/** The one place that prices a cart and decides whether it can be ordered. */
+export async function priceCart(context: AppContext, userId: string, cart: Cart): Promise<PricedCart> {
+  const user = await getUserRow(context, userId);
+  const venue = await getVisibleVenue(context, user, cart.venueId);
+  const scheduledFor = cart.scheduledFor ?? null;
+  assertOrderTime(venue, scheduledFor, context.clock.getNow());
+
+  const items = await priceCartLines(context, venue.id, cart.items);
+  const subtotal = calculateSubtotal(items);
+  if (subtotal < venue.minOrder) {
+    throw new ApiError('below_minimum_order', `subtotal ${subtotal} is below minOrder ${venue.minOrder}`, {
+      parameters: { minOrder: venue.minOrder, missingAmount: venue.minOrder - subtotal },
+    });
+  }
+
+  const isDelivery = cart.mode === 'delivery';
+  const address = isDelivery ? await getDeliveryAddress(context, userId, cart, venue) : null;
+  const deliveryFee = isDelivery ? venue.deliveryFee : 0;
+  const discount = 0;
+  const total = subtotal - discount + deliveryFee;
+  const walletUsed = Math.min(cart.walletAmount ?? 0, total);
+  if (walletUsed > user.walletBalance) {
+    throw createFieldError(
+      'insufficient_balance',
+      'walletAmount',
+      `${walletUsed} exceeds the balance ${user.walletBalance}`,
+    );
+  }
+
+  const draft: OrderDraft = {
+    userId,
+    items,
+    mode: cart.mode,
+    scheduledFor,
+    address,
+    kitchenNote: cart.kitchenNote || null,
+    courierNote: (isDelivery && cart.courierNote) || null,
+    subtotal,
+    deliveryFee,
+    discount,
+    total,
+    walletUsed,
+    cashbackAmount: calculateCashback(subtotal, discount, user.level),
+  };
+  return { venue, draft };
+}

@@ -1,0 +1,47 @@
+import { idParamsSchema, instantSchema } from '../../http/common_schemas.ts';
+import { createPageSchema, toSinglePage } from '../../http/pagination.ts';
+import { defineRoute } from '../../http/route.ts';
+import { idempotencyHeadersSchema, toIdempotentRequest } from '../idempotency/idempotency_service.ts';
+import { getVisibleVenue } from '../venues/venue_access.ts';
+import { priceCart } from './cart_pricing.ts';
+import { cartSchema, checkoutResultSchema, orderRequestSchema, quoteSchema } from './checkout_schemas.ts';
+import { placeOrder } from './checkout_service.ts';
+import { listOrderSlots } from './schedule_rules.ts';
+
+export const checkoutRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/venues/:id/order-slots',
+    operationId: 'listOrderSlots',
+    summary: 'List the times for which an order can be scheduled',
+    access: 'user',
+    params: idParamsSchema,
+    result: createPageSchema(instantSchema),
+    async handler({ context, caller, params }) {
+      const venue = await getVisibleVenue(context, caller, params.id);
+      return toSinglePage(listOrderSlots(venue, context.clock.getNow()));
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/orders/quote',
+    operationId: 'quoteOrder',
+    summary: 'Price a cart, or say why it cannot be ordered',
+    access: 'user',
+    body: cartSchema,
+    result: quoteSchema,
+    handler: async ({ context, caller, body }) => (await priceCart(context, caller.id, body)).draft,
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/orders',
+    operationId: 'createOrder',
+    summary: 'Place an order',
+    access: 'user',
+    headers: idempotencyHeadersSchema,
+    body: orderRequestSchema,
+    result: checkoutResultSchema,
+    status: 201,
+    handler: (call) => placeOrder(call.context, call.caller, toIdempotentRequest(call), call.body),
+  }),
+];

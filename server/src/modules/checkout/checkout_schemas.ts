@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { amountSchema, createTextSchema, idSchema, instantInputSchema } from '../../http/common_schemas.ts';
+import { MAX_OPTION_COUNT, optionIdSchema } from '../menus/menu_schemas.ts';
+import { orderDetailSchema, orderModeSchema } from '../orders/order_schemas.ts';
+import { orderLineSchema } from '../orders/order_snapshot_schemas.ts';
+import { paymentMethodSchema } from '../payments/payment_schemas.ts';
+
+const MAX_LINE_COUNT = 100;
+const MAX_LINE_QUANTITY = 99;
+
+const cartLineSchema = z.object({
+  itemId: idSchema,
+  qty: z.int().min(1).max(MAX_LINE_QUANTITY),
+  optionIds: z.array(optionIdSchema).max(MAX_OPTION_COUNT).optional(),
+});
+export type CartLine = z.infer<typeof cartLineSchema>;
+
+export const cartSchema = z.object({
+  venueId: idSchema,
+  mode: orderModeSchema,
+  items: z.array(cartLineSchema).min(1).max(MAX_LINE_COUNT),
+  addressId: idSchema.optional(),
+  scheduledFor: instantInputSchema.optional(),
+  walletAmount: amountSchema.optional().describe('The most to take from the wallet; capped at the total'),
+  kitchenNote: createTextSchema(500).optional(),
+  courierNote: createTextSchema(500).optional(),
+});
+export type Cart = z.infer<typeof cartSchema>;
+
+export const orderRequestSchema = cartSchema.extend({
+  paymentMethod: paymentMethodSchema,
+  expectedTotal: amountSchema.describe('The total that the user saw; any other total refuses the order'),
+});
+export type OrderRequest = z.infer<typeof orderRequestSchema>;
+
+export const quoteSchema = z
+  .object({
+    items: z.array(orderLineSchema),
+    subtotal: z.int(),
+    deliveryFee: z.int(),
+    discount: z.int(),
+    walletUsed: z.int(),
+    total: z.int(),
+    cashbackAmount: z.int(),
+  })
+  .meta({ id: 'Quote' });
+
+export const checkoutResultSchema = z.object({ order: orderDetailSchema }).meta({ id: 'CheckoutResult' });
+export type CheckoutResult = z.infer<typeof checkoutResultSchema>;

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { idParamsSchema } from '../../http/common_schemas.ts';
+import { defineRoute } from '../../http/route.ts';
+import { menuItemInputSchema, menuItemSchema } from './menu_schemas.ts';
+import { archiveMenuItem, createMenuItem, listMenuItems, updateMenuItem } from './menu_service.ts';
+
+export const menuRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/venues/:id/menu',
+    operationId: 'getMenu',
+    summary: "Get a venue's whole menu in display order",
+    access: 'user',
+    params: idParamsSchema,
+    result: z.object({ items: z.array(menuItemSchema) }),
+    handler: async ({ context, caller, params }) => ({ items: await listMenuItems(context, caller, params.id) }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/venues/:id/menu-items',
+    operationId: 'createMenuItem',
+    summary: 'Add an item to the end of its category',
+    access: ['staff', 'admin'],
+    params: idParamsSchema,
+    body: menuItemInputSchema,
+    result: menuItemSchema,
+    status: 201,
+    handler: ({ context, caller, params, body }) => createMenuItem(context, caller, params.id, body),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/menu-items/:id',
+    operationId: 'updateMenuItem',
+    summary: 'Change a menu item',
+    access: ['staff', 'admin'],
+    params: idParamsSchema,
+    body: menuItemInputSchema.partial(),
+    result: menuItemSchema,
+    handler: ({ context, caller, params, body }) => updateMenuItem(context, caller, params.id, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/menu-items/:id',
+    operationId: 'archiveMenuItem',
+    summary: 'Take an item off the menu; past orders keep it',
+    access: ['staff', 'admin'],
+    params: idParamsSchema,
+    handler: ({ context, caller, params }) => archiveMenuItem(context, caller, params.id),
+  }),
+];

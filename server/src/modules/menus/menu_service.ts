@@ -1,0 +1,103 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { AppConfig } from '../../context/app_config.ts';
+import type { AppContext } from '../../context/app_context.ts';
+import type { Actor } from '../../context/caller.ts';
+import { runTransaction, type TransactionContext } from '../../context/transaction.ts';
+import { definePreparedQuery, getOnlyRow } from '../../db/query_helpers.ts';
+import { createNotFoundError } from '../../http/api_error.ts';
+import { getPublicMediaUrl } from '../media/media_urls.ts';
+import { getManagedVenue, getVisibleVenue } from '../venues/venue_access.ts';
+import { buildOptions } from './menu_options.ts';
+import type { MenuItem, MenuItemInput } from './menu_schemas.ts';
+import { menuItems, type MenuItemRow } from './menu_tables.ts';
+
+const prepareMenuQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(menuItems)
+    .where(and(eq(menuItems.venueId, sql.placeholder('venueId')), isNull(menuItems.archivedAt)))
+    .orderBy(menuItems.sortIndex, menuItems.id)
+    .prepare('menu_by_venue'),
+);
+
+export function toMenuItem(config: AppConfig, row: MenuItemRow): MenuItem {
+  return {
+    ...row,
+    photoUrl: getPublicMediaUrl(config, row.photoMediaId, 'full'),
+    photoThumbnailUrl: getPublicMediaUrl(config, row.photoMediaId, 'thumbnail'),
+  };
+}
+
+/** Lists the menu in display order: the items of a category are adjacent. */
+export async function listMenuItems(context: AppContext, actor: Actor, venueId: string): Promise<MenuItem[]> {
+  await getVisibleVenue(context, actor, venueId);
+  const itemsByCategory = new Map<string, MenuItem[]>();
+  for (const row of await prepareMenuQuery(context.database).execute({ venueId })) {
+    const categoryItems = itemsByCategory.get(row.category) ?? [];
+    categoryItems.push(toMenuItem(context.config, row));
+    itemsByCategory.set(row.category, categoryItems);
+  }
+  return [...itemsByCategory.values()].flat();
+}
+
+export async function createMenuItem(
+  context: AppContext,
+  actor: Actor,
+  venueId: string,
+  input: MenuItemInput,
+): Promise<MenuItem> {
+  await getManagedVenue(context, actor, venueId);
+  const rows = await context.database
+    .insert(menuItems)
+    .values({
+      ...input,
+      venueId,
+      options: buildOptions(input.options ?? [], input.optionGroups ?? [], []),
+      sortIndex: sql`(select coalesce(max(sort_index) + 1, 0) from ${menuItems} where venue_id = ${venueId})`,
+    })
+    .returning();
+  return toMenuItem(context.config, getOnlyRow(rows));
+}
+
+async function lockManagedItem(transaction: TransactionContext, actor: Actor, itemId: string): Promise<MenuItemRow> {
+  const [item] = await transaction.database
+    .select()
+    .from(menuItems)
+    .where(and(eq(menuItems.id, itemId), isNull(menuItems.archivedAt)))
+    .for('no key update');
+  if (!item) throw createNotFoundError('Menu item', itemId);
+  await getManagedVenue(transaction, actor, item.venueId);
+  return item;
+}
+
+export function updateMenuItem(
+  context: AppContext,
+  actor: Actor,
+  itemId: string,
+  changes: Partial<MenuItemInput>,
+): Promise<MenuItem> {
+  return runTransaction(context, async (transaction) => {
+    const item = await lockManagedItem(transaction, actor, itemId);
+    const options = buildOptions(
+      changes.options ?? item.options,
+      changes.optionGroups ?? item.optionGroups,
+      item.options,
+    );
+    const rows = await transaction.database
+      .update(menuItems)
+      .set({ ...changes, options })
+      .where(eq(menuItems.id, itemId))
+      .returning();
+    return toMenuItem(context.config, getOnlyRow(rows));
+  });
+}
+
+export function archiveMenuItem(context: AppContext, actor: Actor, itemId: string): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    await lockManagedItem(transaction, actor, itemId);
+    await transaction.database
+      .update(menuItems)
+      .set({ archivedAt: context.clock.getNow() })
+      .where(eq(menuItems.id, itemId));
+  });
+}

@@ -1,0 +1,85 @@
+import { and, desc, eq, inArray, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { AppContext } from '../../context/app_context.ts';
+import type { TransactionContext } from '../../context/transaction.ts';
+import { definePreparedQueryVariants } from '../../db/query_helpers.ts';
+import { createNotFoundError } from '../../http/api_error.ts';
+import { users, type UserRow } from '../users/user_tables.ts';
+import { venues, type VenueRow } from '../venues/venue_tables.ts';
+import { orders, type OrderRow } from './order_tables.ts';
+import { UNFINISHED_STATUSES } from './order_transitions.ts';
+
+const couriers = alias(users, 'couriers');
+
+const orderVenueColumns = {
+  id: venues.id,
+  type: venues.type,
+  cuisines: venues.cuisines,
+  coverMediaId: venues.coverMediaId,
+  addressLine: venues.addressLine,
+  lat: venues.lat,
+  lng: venues.lng,
+  timeZone: venues.timeZone,
+  staffIds: venues.staffIds,
+};
+
+/** An order with what authorisation and display need from its venue, customer and courier. */
+export interface OrderRecord {
+  order: OrderRow;
+  venue: Pick<VenueRow, keyof typeof orderVenueColumns>;
+  customer: Pick<UserRow, 'name' | 'phone'>;
+  courierName: string | null;
+}
+
+const subjectId = sql.placeholder('subjectId');
+const isUnfinished = inArray(orders.status, UNFINISHED_STATUSES);
+const isOnCustomerPage = and(eq(orders.userId, subjectId), lt(orders.id, sql.placeholder('beforeId')));
+
+/** `subjectId` is the id of the order, customer, venue or courier that the filter names. */
+const CONDITION_BY_FILTER = {
+  id: eq(orders.id, subjectId),
+  customer: isOnCustomerPage,
+  customerUnfinished: and(isOnCustomerPage, isUnfinished),
+  venueQueue: and(eq(orders.venueId, subjectId), isUnfinished, lte(orders.releaseAt, sql.placeholder('now'))),
+  courierQueue: and(eq(orders.courierId, subjectId), isUnfinished),
+} satisfies Record<string, SQL | undefined>;
+
+type OrderFilter = keyof typeof CONDITION_BY_FILTER;
+
+const prepareRecordQuery = definePreparedQueryVariants((database, filter: OrderFilter) =>
+  database
+    .select({
+      order: orders,
+      venue: orderVenueColumns,
+      customer: { name: users.name, phone: users.phone },
+      courierName: couriers.name,
+    })
+    .from(orders)
+    .innerJoin(venues, eq(venues.id, orders.venueId))
+    .innerJoin(users, eq(users.id, orders.userId))
+    .leftJoin(couriers, eq(couriers.id, orders.courierId))
+    .where(CONDITION_BY_FILTER[filter])
+    .orderBy(desc(orders.id))
+    .limit(sql.placeholder('rowLimit')),
+);
+
+/** Lists newest first. Without `bounds` every matching order is returned. */
+export function listOrderRecords(
+  { database, clock }: AppContext,
+  filter: OrderFilter,
+  subjectId: string,
+  bounds?: { beforeId: string; rowLimit: number },
+): Promise<OrderRecord[]> {
+  return prepareRecordQuery(database, filter).execute({ subjectId, now: clock.getNow(), rowLimit: null, ...bounds });
+}
+
+export async function getOrderRecord(context: AppContext, orderId: string): Promise<OrderRecord> {
+  const [record] = await listOrderRecords(context, 'id', orderId);
+  if (!record) throw createNotFoundError('Order', orderId);
+  return record;
+}
+
+export async function lockOrderRecord(transaction: TransactionContext, orderId: string): Promise<OrderRecord> {
+  await transaction.database.select({ id: orders.id }).from(orders).where(eq(orders.id, orderId)).for('no key update');
+  return getOrderRecord(transaction, orderId);
+}

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { createTextSchema, instantSchema, queryBooleanSchema } from '../../http/common_schemas.ts';
+import { pageQuerySchema } from '../../http/pagination.ts';
+import { paymentMethodSchema, refundSchema } from '../payments/payment_schemas.ts';
+import { venueSchema } from '../venues/venue_schemas.ts';
+import { orderAddressSchema, orderLineSchema } from './order_snapshot_schemas.ts';
+import { ORDER_MODES, ORDER_STATUSES } from './order_transitions.ts';
+
+export const orderModeSchema = z.enum(ORDER_MODES).meta({ id: 'OrderMode' });
+export const orderStatusSchema = z.enum(ORDER_STATUSES).meta({ id: 'OrderStatus' });
+
+export const orderVenueSchema = venueSchema
+  .pick({
+    id: true,
+    name: true,
+    type: true,
+    cuisines: true,
+    coverThumbnailUrl: true,
+    addressLine: true,
+    lat: true,
+    lng: true,
+    timeZone: true,
+  })
+  .meta({ id: 'OrderVenue' });
+
+export const orderSchema = z
+  .object({
+    id: z.string(),
+    shortCode: z.string(),
+    userId: z.string(),
+    customerName: z.string(),
+    customerPhone: z.string().nullable(),
+    venueId: z.string(),
+    venue: orderVenueSchema,
+    items: z.array(orderLineSchema),
+    mode: orderModeSchema,
+    scheduledFor: instantSchema.nullable(),
+    addressId: z.string().nullable(),
+    address: orderAddressSchema.nullable(),
+    isAddressApproximate: z.boolean(),
+    kitchenNote: z.string().nullable(),
+    courierNote: z.string().nullable(),
+    subtotal: z.int(),
+    deliveryFee: z.int(),
+    discount: z.int(),
+    walletUsed: z.int(),
+    total: z.int(),
+    cashDue: z.int().describe('What the customer pays in cash at the handover'),
+    cashbackAmount: z.int(),
+    paymentMethod: paymentMethodSchema,
+    status: orderStatusSchema,
+    statusChangedAt: instantSchema,
+    answerDueAt: instantSchema.nullable(),
+    preparationDueAt: instantSchema.nullable(),
+    etaAt: instantSchema.nullable(),
+    courierId: z.string().nullable(),
+    courierName: z.string().nullable(),
+    courierLat: z.number().nullable(),
+    courierLng: z.number().nullable(),
+    rating: z.int().nullable(),
+    canRate: z.boolean(),
+    nextStatuses: z.array(orderStatusSchema).describe('The statuses that the caller may set now'),
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'Order' });
+export type Order = z.infer<typeof orderSchema>;
+
+const timelineEntrySchema = z
+  .object({ status: orderStatusSchema, reason: z.string().nullable(), createdAt: instantSchema })
+  .meta({ id: 'TimelineEntry' });
+
+export const orderDetailSchema = orderSchema
+  .extend({ timeline: z.array(timelineEntrySchema), refunds: z.array(refundSchema) })
+  .meta({ id: 'OrderDetail' });
+export type OrderDetail = z.infer<typeof orderDetailSchema>;
+
+export const orderListQuerySchema = pageQuerySchema.extend({ isUnfinishedOnly: queryBooleanSchema.default(false) });
+export type OrderListQuery = z.infer<typeof orderListQuerySchema>;
+
+export const cancellationSchema = z.object({
+  reason: createTextSchema(300).optional().describe('Required for a rejection, and for a cancellation by an agent'),
+});
+
+export const statusChangeSchema = cancellationSchema.extend({
+  status: orderStatusSchema,
+  preparationMinutes: z.int().min(1).max(240).optional().describe('With `accepted`; 20 by default'),
+});
+export type StatusChange = z.infer<typeof statusChangeSchema>;

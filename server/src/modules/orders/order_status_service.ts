@@ -1,0 +1,91 @@
+import { addMinutes } from 'date-fns';
+import { eq } from 'drizzle-orm';
+import type { AppContext } from '../../context/app_context.ts';
+import type { Actor } from '../../context/caller.ts';
+import { runTransaction, type TransactionContext } from '../../context/transaction.ts';
+import { ApiError, createFieldError } from '../../http/api_error.ts';
+import { rewardCompletedOrder } from '../loyalty/loyalty_service.ts';
+import { markCashCollected } from '../payments/payment_service.ts';
+import { refundOrder } from '../payments/refund_service.ts';
+import { DEFAULT_PREPARATION_MINUTES } from '../venues/delivery_rules.ts';
+import { getOrderRoles, isReleasedToVenue } from './order_access.ts';
+import { announceOrder } from './order_announcements.ts';
+import { lockOrderRecord, type OrderRecord } from './order_queries.ts';
+import type { StatusChange } from './order_schemas.ts';
+import { orders, orderStatusChanges, type OrderRow } from './order_tables.ts';
+import { isAborted, isCompleted, listNextStatuses, type OrderRole } from './order_transitions.ts';
+
+/** Who makes a change. `id` is null for the server. */
+interface ChangeAuthor {
+  id: string | null;
+  roles: OrderRole[];
+}
+
+export const SYSTEM_AUTHOR: ChangeAuthor = { id: null, roles: ['system'] };
+
+function assertChangeIsAllowed(order: OrderRow, author: ChangeAuthor, { status, reason }: StatusChange): void {
+  if (!listNextStatuses(order, author.roles).includes(status)) {
+    const roleNames = author.roles.join(', ');
+    throw new ApiError(
+      'invalid_transition',
+      `Role ${roleNames} cannot change a ${order.mode} order from ${order.status} to ${status}`,
+    );
+  }
+  const isAbortedByOther = isAborted(status) && author.id !== null && author.id !== order.userId;
+  if (isAbortedByOther && !reason)
+    throw createFieldError('validation_failed', 'reason', `Required for status ${status}`);
+}
+
+function getChangedColumns(order: OrderRow, change: StatusChange, now: Date): Partial<OrderRow> {
+  // The courier's position is stored only while the order is on the way.
+  const columns: Partial<OrderRow> = {
+    status: change.status,
+    statusChangedAt: now,
+    courierLat: null,
+    courierLng: null,
+  };
+  if (change.status === 'accepted') {
+    columns.preparationDueAt = addMinutes(now, change.preparationMinutes ?? DEFAULT_PREPARATION_MINUTES);
+  }
+  if (isAborted(change.status) && !isReleasedToVenue(order, now)) columns.releaseAt = null;
+  return columns;
+}
+
+/** Changes the status of a locked order, together with the rewards or refunds that follow from it. */
+export async function applyStatusChange(
+  transaction: TransactionContext,
+  record: OrderRecord,
+  author: ChangeAuthor,
+  change: StatusChange,
+): Promise<void> {
+  assertChangeIsAllowed(record.order, author, change);
+  const { database, clock } = transaction;
+  const now = clock.getNow();
+  const changedColumns = getChangedColumns(record.order, change, now);
+  const order = { ...record.order, ...changedColumns };
+
+  await database.update(orders).set(changedColumns).where(eq(orders.id, order.id));
+  await database
+    .insert(orderStatusChanges)
+    .values({ orderId: order.id, status: order.status, actorId: author.id, reason: change.reason, createdAt: now });
+
+  if (isCompleted(order.status)) {
+    await markCashCollected(transaction, order.id);
+    await rewardCompletedOrder(transaction, order);
+  }
+  if (isAborted(order.status)) await refundOrder(transaction, order.id);
+  await announceOrder(transaction, { ...record, order });
+}
+
+export function changeOrderStatus(
+  context: AppContext,
+  actor: Actor,
+  orderId: string,
+  change: StatusChange,
+): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const record = await lockOrderRecord(transaction, orderId);
+    const roles = getOrderRoles(actor, record, context.clock.getNow());
+    await applyStatusChange(transaction, record, { id: actor.id, roles }, change);
+  });
+}

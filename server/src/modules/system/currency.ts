@@ -1,0 +1,9 @@
+/** PayPal refuses decimals in these currencies, although `Intl` gives some of them two. */
+const ZERO_DECIMAL_CURRENCY_CODES = ['HUF', 'JPY', 'TWD'];
+
+/** The number of decimal digits in a major unit: 1000 minor units are 10.00 USD, but 1000 JPY. */
+export function getMinorUnitDigits(currencyCode: string): number {
+  if (ZERO_DECIMAL_CURRENCY_CODES.includes(currencyCode)) return 0;
+  const format = new Intl.NumberFormat('en', { style: 'currency', currency: currencyCode });
+  return format.resolvedOptions().maximumFractionDigits ?? 0;
+}

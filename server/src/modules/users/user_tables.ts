@@ -1,0 +1,35 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, date, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { ROLES } from '../../context/caller.ts';
+import { createId, defineInstantColumn, defineMoneyColumn } from '../../db/columns.ts';
+import { LEVELS } from '../loyalty/loyalty_rules.ts';
+
+export const STUDENT_STATUSES = ['none', 'pending', 'verified', 'rejected'] as const;
+export const USERNAME_CONSTRAINT = 'users_username_unique';
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().$defaultFn(createId),
+    googleSubject: text().unique('users_google_subject_unique'),
+    name: text().notNull(),
+    username: text().notNull().unique(USERNAME_CONSTRAINT),
+    /** E.164. Null until onboarding is finished. */
+    phone: text(),
+    bio: text(),
+    roles: text({ enum: ROLES }).array().notNull().default([]),
+    level: text({ enum: LEVELS }).notNull().default('silver'),
+    completedOrders: integer().notNull().default(0),
+    walletBalance: defineMoneyColumn().notNull().default(0),
+    referralCode: text().notNull().unique('users_referral_code_unique'),
+    studentStatus: text({ enum: STUDENT_STATUSES }).notNull().default('none'),
+    /** A calendar date, `YYYY-MM-DD`. */
+    studentExpiry: date(),
+    mapVisible: boolean().notNull().default(false),
+    suspendedAt: defineInstantColumn(),
+    createdAt: defineInstantColumn().notNull(),
+  },
+  (table) => [check('users_wallet_balance_not_negative', sql`${table.walletBalance} >= 0`)],
+);
+
+export type UserRow = typeof users.$inferSelect;

@@ -1,0 +1,13 @@
+/** Adds to app.json what depends on a deployment's keys. */
+module.exports = function extendConfig({ config }) {
+  const mapKeys = {
+    iosGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY,
+    androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY,
+  };
+  const plugins = [...config.plugins, ['react-native-maps', mapKeys]];
+
+  const iosUrlScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
+  if (iosUrlScheme) plugins.push(['react-native-nitro-google-signin', { iosUrlScheme }]);
+
+  return { ...config, plugins };
+};

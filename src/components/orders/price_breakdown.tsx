@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Column, Row } from '@/components/layout/stacks';
+import { AppText } from '@/components/visuals/app_text';
+import type { OrderMode, PaymentMethod, Quote } from '@/generated/api';
+import { useMoneyFormatter } from '@/hooks/use_money_formatter';
+import { PAYMENT_METHOD_NAMES } from './order_labels';
+
+export function AmountRow({
+  label,
+  amount,
+  isTotal,
+}: {
+  label: string;
+  amount: number;
+  isTotal?: boolean;
+}): ReactElement {
+  const formatMoney = useMoneyFormatter();
+  const variant = isTotal ? 'section' : 'body';
+  return (
+    <Row>
+      <AppText variant={variant} color={isTotal ? 'text' : 'secondaryText'} isFlexible>
+        {label}
+      </AppText>
+      <AppText variant={variant} color={amount < 0 ? 'success' : 'text'} isTabular>
+        {formatMoney(amount)}
+      </AppText>
+    </Row>
+  );
+}
+
+interface PriceBreakdownProps {
+  prices: Pick<Quote, 'subtotal' | 'deliveryFee' | 'discount' | 'walletUsed' | 'total'>;
+  mode: OrderMode;
+  paymentMethod: PaymentMethod;
+}
+
+export function PriceBreakdown({ prices, mode, paymentMethod }: PriceBreakdownProps): ReactElement {
+  const { subtotal, deliveryFee, discount, walletUsed, total } = prices;
+  return (
+    <Column gap="sm">
+      <AmountRow label="Subtotal" amount={subtotal} />
+      {discount > 0 && <AmountRow label="Discount" amount={-discount} />}
+      {mode === 'delivery' && <AmountRow label="Delivery fee" amount={deliveryFee} />}
+      <AmountRow label="Total" amount={total} isTotal />
+      {walletUsed > 0 && <AmountRow label="From wallet" amount={walletUsed} />}
+      {walletUsed > 0 && walletUsed < total && (
+        <AmountRow label={PAYMENT_METHOD_NAMES[paymentMethod]} amount={total - walletUsed} />
+      )}
+    </Column>
+  );
+}

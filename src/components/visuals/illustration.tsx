@@ -1,0 +1,18 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { ILLUSTRATIONS, type IllustrationName } from '@/constants/illustrations';
+
+interface IllustrationProps {
+  name: IllustrationName;
+  size: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Illustration({ name, size, style }: IllustrationProps): ReactElement {
+  return (
+    <View aria-hidden style={style}>
+      <Image source={ILLUSTRATIONS[name]} accessibilityLabel="" style={{ width: size, height: size }} />
+    </View>
+  );
+}

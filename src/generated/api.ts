@@ -1,0 +1,1338 @@
+import { baseApi as api } from "@/lib/http/base_api";
+export const addTagTypes = [
+  "realtime",
+  "addresses",
+  "auth",
+  "checkout",
+  "orders",
+  "couriers",
+  "discovery",
+  "venues",
+  "menus",
+  "staff",
+  "system",
+  "users",
+  "wallet",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
+        query: (queryArg) => ({ url: `/ws`, body: queryArg.clientEvent }),
+        providesTags: ["realtime"],
+      }),
+      listAddresses: build.query<ListAddressesApiResponse, ListAddressesApiArg>(
+        {
+          query: () => ({ url: `/addresses` }),
+          providesTags: ["addresses"],
+        },
+      ),
+      createAddress: build.mutation<
+        CreateAddressApiResponse,
+        CreateAddressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/addresses`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["addresses"],
+      }),
+      replaceAddress: build.mutation<
+        ReplaceAddressApiResponse,
+        ReplaceAddressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/addresses/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["addresses"],
+      }),
+      deleteAddress: build.mutation<
+        DeleteAddressApiResponse,
+        DeleteAddressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/addresses/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["addresses"],
+      }),
+      createSession: build.mutation<
+        CreateSessionApiResponse,
+        CreateSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/google`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      deleteSession: build.mutation<
+        DeleteSessionApiResponse,
+        DeleteSessionApiArg
+      >({
+        query: () => ({ url: `/auth/session`, method: "DELETE" }),
+        invalidatesTags: ["auth"],
+      }),
+      listOrderSlots: build.query<
+        ListOrderSlotsApiResponse,
+        ListOrderSlotsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}/order-slots`,
+        }),
+        providesTags: ["checkout"],
+      }),
+      quoteOrder: build.query<QuoteOrderApiResponse, QuoteOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/quote`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        providesTags: ["checkout"],
+      }),
+      createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "idempotency-key": queryArg["idempotency-key"],
+          },
+        }),
+        invalidatesTags: ["checkout"],
+      }),
+      listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+        query: (queryArg) => ({
+          url: `/orders`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            isUnfinishedOnly: queryArg.isUnfinishedOnly,
+          },
+        }),
+        providesTags: ["orders"],
+      }),
+      setCourierStatus: build.mutation<
+        SetCourierStatusApiResponse,
+        SetCourierStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/courier-status`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["couriers"],
+      }),
+      reportCourierPosition: build.mutation<
+        ReportCourierPositionApiResponse,
+        ReportCourierPositionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/courier-position`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["couriers"],
+      }),
+      getCourierJobs: build.query<
+        GetCourierJobsApiResponse,
+        GetCourierJobsApiArg
+      >({
+        query: () => ({ url: `/me/courier-jobs` }),
+        providesTags: ["couriers"],
+      }),
+      assignOrder: build.mutation<AssignOrderApiResponse, AssignOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/assign`,
+          method: "POST",
+        }),
+        invalidatesTags: ["couriers"],
+      }),
+      releaseOrder: build.mutation<ReleaseOrderApiResponse, ReleaseOrderApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orders/${encodeURIComponent(String(queryArg.id))}/release`,
+            method: "POST",
+          }),
+          invalidatesTags: ["couriers"],
+        },
+      ),
+      listVenues: build.query<ListVenuesApiResponse, ListVenuesApiArg>({
+        query: (queryArg) => ({
+          url: `/venues`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            type: queryArg["type"],
+            cuisine: queryArg.cuisine,
+            query: queryArg.query,
+            sort: queryArg.sort,
+            isOpenOnly: queryArg.isOpenOnly,
+            isFavoriteOnly: queryArg.isFavoriteOnly,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["discovery"],
+      }),
+      createVenue: build.mutation<CreateVenueApiResponse, CreateVenueApiArg>({
+        query: (queryArg) => ({
+          url: `/venues`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["venues"],
+      }),
+      searchDishes: build.query<SearchDishesApiResponse, SearchDishesApiArg>({
+        query: (queryArg) => ({
+          url: `/dishes`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            query: queryArg.query,
+            isOpenOnly: queryArg.isOpenOnly,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["discovery"],
+      }),
+      listCuisines: build.query<ListCuisinesApiResponse, ListCuisinesApiArg>({
+        query: (queryArg) => ({
+          url: `/cuisines`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            type: queryArg["type"],
+          },
+        }),
+        providesTags: ["discovery"],
+      }),
+      listAreas: build.query<ListAreasApiResponse, ListAreasApiArg>({
+        query: () => ({ url: `/areas` }),
+        providesTags: ["discovery"],
+      }),
+      getMenu: build.query<GetMenuApiResponse, GetMenuApiArg>({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}/menu`,
+        }),
+        providesTags: ["menus"],
+      }),
+      createMenuItem: build.mutation<
+        CreateMenuItemApiResponse,
+        CreateMenuItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}/menu-items`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["menus"],
+      }),
+      updateMenuItem: build.mutation<
+        UpdateMenuItemApiResponse,
+        UpdateMenuItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/menu-items/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["menus"],
+      }),
+      archiveMenuItem: build.mutation<
+        ArchiveMenuItemApiResponse,
+        ArchiveMenuItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/menu-items/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["menus"],
+      }),
+      listVenueOrders: build.query<
+        ListVenueOrdersApiResponse,
+        ListVenueOrdersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}/orders`,
+        }),
+        providesTags: ["orders"],
+      }),
+      getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["orders"],
+      }),
+      changeOrderStatus: build.mutation<
+        ChangeOrderStatusApiResponse,
+        ChangeOrderStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/status`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["orders"],
+      }),
+      cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["orders"],
+      }),
+      rateOrder: build.mutation<RateOrderApiResponse, RateOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/rating`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["orders"],
+      }),
+      listStaffVenues: build.query<
+        ListStaffVenuesApiResponse,
+        ListStaffVenuesApiArg
+      >({
+        query: () => ({ url: `/me/venues` }),
+        providesTags: ["staff"],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ["system"],
+      }),
+      getConfig: build.query<GetConfigApiResponse, GetConfigApiArg>({
+        query: () => ({ url: `/config` }),
+        providesTags: ["system"],
+      }),
+      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["users"],
+      }),
+      updateAccount: build.mutation<
+        UpdateAccountApiResponse,
+        UpdateAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["users"],
+      }),
+      setUserRoles: build.mutation<SetUserRolesApiResponse, SetUserRolesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/users/${encodeURIComponent(String(queryArg.id))}/roles`,
+            method: "PUT",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["users"],
+        },
+      ),
+      getVenue: build.query<GetVenueApiResponse, GetVenueApiArg>({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["venues"],
+      }),
+      updateVenue: build.mutation<UpdateVenueApiResponse, UpdateVenueApiArg>({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["venues"],
+      }),
+      addFavorite: build.mutation<AddFavoriteApiResponse, AddFavoriteApiArg>({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}/favorite`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["venues"],
+      }),
+      removeFavorite: build.mutation<
+        RemoveFavoriteApiResponse,
+        RemoveFavoriteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}/favorite`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["venues"],
+      }),
+      getWallet: build.query<GetWalletApiResponse, GetWalletApiArg>({
+        query: () => ({ url: `/wallet` }),
+        providesTags: ["wallet"],
+      }),
+      listWalletTransactions: build.query<
+        ListWalletTransactionsApiResponse,
+        ListWalletTransactionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/wallet/transactions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["wallet"],
+      }),
+      adjustWallet: build.mutation<AdjustWalletApiResponse, AdjustWalletApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/users/${encodeURIComponent(String(queryArg.id))}/wallet-adjustments`,
+            method: "POST",
+            body: queryArg.body,
+            headers: {
+              "idempotency-key": queryArg["idempotency-key"],
+            },
+          }),
+          invalidatesTags: ["wallet"],
+        },
+      ),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type OpenSocketApiResponse = unknown;
+export type OpenSocketApiArg = {
+  clientEvent: ClientEvent;
+};
+export type ListAddressesApiResponse = /** status 200 Success */ {
+  items: Address[];
+  nextCursor: string | null;
+};
+export type ListAddressesApiArg = void;
+export type CreateAddressApiResponse = /** status 201 Success */ Address;
+export type CreateAddressApiArg = {
+  body: {
+    lat: number;
+    lng: number;
+    label: string;
+    line: string;
+    note?: string | null;
+    /** True when the position is the centre of a served area */
+    isApproximate?: boolean;
+  };
+};
+export type ReplaceAddressApiResponse = /** status 200 Success */ Address;
+export type ReplaceAddressApiArg = {
+  id: string;
+  body: {
+    lat: number;
+    lng: number;
+    label: string;
+    line: string;
+    note?: string | null;
+    /** True when the position is the centre of a served area */
+    isApproximate?: boolean;
+  };
+};
+export type DeleteAddressApiResponse = unknown;
+export type DeleteAddressApiArg = {
+  id: string;
+};
+export type CreateSessionApiResponse = /** status 200 Success */ {
+  token: string;
+  user: User;
+};
+export type CreateSessionApiArg = {
+  body: {
+    idToken: string;
+  };
+};
+export type DeleteSessionApiResponse = unknown;
+export type DeleteSessionApiArg = void;
+export type ListOrderSlotsApiResponse = /** status 200 Success */ {
+  items: string[];
+  nextCursor: string | null;
+};
+export type ListOrderSlotsApiArg = {
+  id: string;
+};
+export type QuoteOrderApiResponse = /** status 200 Success */ Quote;
+export type QuoteOrderApiArg = {
+  body: {
+    venueId: string;
+    mode: OrderMode;
+    items: {
+      itemId: string;
+      qty: number;
+      optionIds?: string[];
+    }[];
+    addressId?: string;
+    scheduledFor?: string;
+    /** The most to take from the wallet; capped at the total */
+    walletAmount?: number;
+    kitchenNote?: string;
+    courierNote?: string;
+  };
+};
+export type CreateOrderApiResponse = /** status 201 Success */ CheckoutResult;
+export type CreateOrderApiArg = {
+  /** A repeat with this key returns the first result */
+  "idempotency-key"?: string;
+  body: {
+    venueId: string;
+    mode: OrderMode;
+    items: {
+      itemId: string;
+      qty: number;
+      optionIds?: string[];
+    }[];
+    addressId?: string;
+    scheduledFor?: string;
+    /** The most to take from the wallet; capped at the total */
+    walletAmount?: number;
+    kitchenNote?: string;
+    courierNote?: string;
+    paymentMethod: PaymentMethod;
+    /** The total that the user saw; any other total refuses the order */
+    expectedTotal: number;
+  };
+};
+export type ListOrdersApiResponse = /** status 200 Success */ {
+  items: Order[];
+  nextCursor: string | null;
+};
+export type ListOrdersApiArg = {
+  cursor?: string;
+  limit?: number;
+  isUnfinishedOnly?: boolean;
+};
+export type SetCourierStatusApiResponse = /** status 200 Success */ {
+  isOnDuty: boolean;
+};
+export type SetCourierStatusApiArg = {
+  body:
+    | {
+        lat: number;
+        lng: number;
+        isOnDuty: true;
+      }
+    | {
+        isOnDuty: boolean;
+      };
+};
+export type ReportCourierPositionApiResponse = /** status 200 Success */ {
+  isOnDuty: boolean;
+};
+export type ReportCourierPositionApiArg = {
+  body: {
+    lat: number;
+    lng: number;
+  };
+};
+export type GetCourierJobsApiResponse = /** status 200 Success */ CourierJobs;
+export type GetCourierJobsApiArg = void;
+export type AssignOrderApiResponse = /** status 200 Success */ OrderDetail;
+export type AssignOrderApiArg = {
+  id: string;
+};
+export type ReleaseOrderApiResponse = unknown;
+export type ReleaseOrderApiArg = {
+  id: string;
+};
+export type ListVenuesApiResponse = /** status 200 Success */ {
+  items: VenueSummary[];
+  nextCursor: string | null;
+};
+export type ListVenuesApiArg = {
+  lat?: number;
+  lng?: number;
+  type?: VenueType;
+  cuisine?: string;
+  /** Matches venue, cuisine and dish names */
+  query?: string;
+  sort?: VenueSort;
+  /** Defaults to true without `query`, and to false with it */
+  isOpenOnly?: boolean;
+  isFavoriteOnly?: boolean;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateVenueApiResponse = /** status 201 Success */ Venue;
+export type CreateVenueApiArg = {
+  body: {
+    lat: number;
+    lng: number;
+    name: string;
+    type: VenueType;
+    description?: string;
+    cuisines?: string[];
+    addressLine: string;
+    areaName: string;
+    timeZone: string;
+    openingHours: {
+      /** 0 is Sunday */
+      day: number;
+      open: string;
+      /** At or before `open`: the next day */
+      close: string;
+    }[];
+    deliveryRadiusKm: number;
+    deliveryFee: number;
+    minOrder: number;
+    acceptsBookings?: boolean;
+    tableDiscountPct?: number;
+    seatCapacity?: number;
+    staffIds?: string[];
+    isPublished?: boolean;
+  };
+};
+export type SearchDishesApiResponse = /** status 200 Success */ {
+  items: Dish[];
+  nextCursor: string | null;
+};
+export type SearchDishesApiArg = {
+  lat?: number;
+  lng?: number;
+  query: string;
+  isOpenOnly?: boolean;
+  cursor?: string;
+  limit?: number;
+};
+export type ListCuisinesApiResponse = /** status 200 Success */ {
+  items: Cuisine[];
+  nextCursor: string | null;
+};
+export type ListCuisinesApiArg = {
+  lat?: number;
+  lng?: number;
+  type: VenueType;
+};
+export type ListAreasApiResponse = /** status 200 Success */ {
+  items: Area[];
+  nextCursor: string | null;
+};
+export type ListAreasApiArg = void;
+export type GetMenuApiResponse = /** status 200 Success */ {
+  items: MenuItem[];
+};
+export type GetMenuApiArg = {
+  id: string;
+};
+export type CreateMenuItemApiResponse = /** status 201 Success */ MenuItem;
+export type CreateMenuItemApiArg = {
+  id: string;
+  body: {
+    category: string;
+    name: string;
+    description?: string;
+    price: number;
+    allergens?: string[];
+    options?: {
+      id?: string;
+      name: string;
+      price: number;
+      group?: string | null;
+    }[];
+    optionGroups?: {
+      name: string;
+      minSelections: number;
+      maxSelections: number;
+    }[];
+    available?: boolean;
+  };
+};
+export type UpdateMenuItemApiResponse = /** status 200 Success */ MenuItem;
+export type UpdateMenuItemApiArg = {
+  id: string;
+  body: {
+    category?: string;
+    name?: string;
+    description?: string;
+    price?: number;
+    allergens?: string[];
+    options?: {
+      id?: string;
+      name: string;
+      price: number;
+      group?: string | null;
+    }[];
+    optionGroups?: {
+      name: string;
+      minSelections: number;
+      maxSelections: number;
+    }[];
+    available?: boolean;
+  };
+};
+export type ArchiveMenuItemApiResponse = unknown;
+export type ArchiveMenuItemApiArg = {
+  id: string;
+};
+export type ListVenueOrdersApiResponse = /** status 200 Success */ {
+  items: Order[];
+  nextCursor: string | null;
+};
+export type ListVenueOrdersApiArg = {
+  id: string;
+};
+export type GetOrderApiResponse = /** status 200 Success */ OrderDetail;
+export type GetOrderApiArg = {
+  id: string;
+};
+export type ChangeOrderStatusApiResponse =
+  /** status 200 Success */ OrderDetail;
+export type ChangeOrderStatusApiArg = {
+  id: string;
+  body: {
+    /** Required for a rejection, and for a cancellation by an agent */
+    reason?: string;
+    status: OrderStatus;
+    /** With `accepted`; 20 by default */
+    preparationMinutes?: number;
+  };
+};
+export type CancelOrderApiResponse = /** status 200 Success */ OrderDetail;
+export type CancelOrderApiArg = {
+  id: string;
+  body: {
+    /** Required for a rejection, and for a cancellation by an agent */
+    reason?: string;
+  };
+};
+export type RateOrderApiResponse = unknown;
+export type RateOrderApiArg = {
+  id: string;
+  body: {
+    rating: number;
+  };
+};
+export type ListStaffVenuesApiResponse = /** status 200 Success */ {
+  items: StaffVenue[];
+  nextCursor: string | null;
+};
+export type ListStaffVenuesApiArg = void;
+export type GetHealthApiResponse = /** status 200 Success */ {
+  status: "ok";
+};
+export type GetHealthApiArg = void;
+export type GetConfigApiResponse = /** status 200 Success */ Config;
+export type GetConfigApiArg = void;
+export type GetAccountApiResponse = /** status 200 Success */ User;
+export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse = /** status 200 Success */ User;
+export type UpdateAccountApiArg = {
+  body: {
+    name?: string;
+    username?: string;
+    phone?: string;
+    /** The region of a `phone` without a `+` prefix */
+    phoneRegion?: string;
+    bio?: string | null;
+    mapVisible?: boolean;
+  };
+};
+export type SetUserRolesApiResponse = /** status 200 Success */ {
+  roles: Role[];
+};
+export type SetUserRolesApiArg = {
+  id: string;
+  body: {
+    roles: Role[];
+  };
+};
+export type GetVenueApiResponse = /** status 200 Success */ Venue;
+export type GetVenueApiArg = {
+  id: string;
+};
+export type UpdateVenueApiResponse = /** status 200 Success */ Venue;
+export type UpdateVenueApiArg = {
+  id: string;
+  body: {
+    lat?: number;
+    lng?: number;
+    name?: string;
+    type?: VenueType;
+    description?: string;
+    cuisines?: string[];
+    addressLine?: string;
+    areaName?: string;
+    timeZone?: string;
+    openingHours?: {
+      /** 0 is Sunday */
+      day: number;
+      open: string;
+      /** At or before `open`: the next day */
+      close: string;
+    }[];
+    deliveryRadiusKm?: number;
+    deliveryFee?: number;
+    minOrder?: number;
+    acceptsBookings?: boolean;
+    tableDiscountPct?: number;
+    seatCapacity?: number;
+    staffIds?: string[];
+    isPublished?: boolean;
+    isPaused?: boolean;
+    /** With `isPaused`: when the pause ends by itself */
+    pausedUntil?: string | null;
+  };
+};
+export type AddFavoriteApiResponse = unknown;
+export type AddFavoriteApiArg = {
+  id: string;
+};
+export type RemoveFavoriteApiResponse = unknown;
+export type RemoveFavoriteApiArg = {
+  id: string;
+};
+export type GetWalletApiResponse = /** status 200 Success */ Wallet;
+export type GetWalletApiArg = void;
+export type ListWalletTransactionsApiResponse = /** status 200 Success */ {
+  items: WalletTransaction[];
+  nextCursor: string | null;
+};
+export type ListWalletTransactionsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type AdjustWalletApiResponse =
+  /** status 201 Success */ WalletTransaction;
+export type AdjustWalletApiArg = {
+  id: string;
+  /** A repeat with this key returns the first result */
+  "idempotency-key"?: string;
+  body: {
+    amount: number;
+    reason: string;
+  };
+};
+export type ErrorCode =
+  | "validation_failed"
+  | "unauthenticated"
+  | "forbidden"
+  | "not_found"
+  | "payload_too_large"
+  | "idempotency_key_reused"
+  | "rate_limited"
+  | "internal_error"
+  | "provider_unavailable"
+  | "invalid_id_token"
+  | "account_suspended"
+  | "username_taken"
+  | "invalid_phone"
+  | "address_limit_reached"
+  | "venue_closed"
+  | "item_unavailable"
+  | "option_unavailable"
+  | "price_changed"
+  | "invalid_option_selection"
+  | "below_minimum_order"
+  | "address_required"
+  | "outside_delivery_radius"
+  | "schedule_too_soon"
+  | "schedule_too_far"
+  | "schedule_outside_hours"
+  | "insufficient_balance"
+  | "invalid_transition"
+  | "order_not_rateable"
+  | "job_unavailable"
+  | "job_limit_reached"
+  | "courier_off_duty";
+export type OrderStatus =
+  | "awaiting_split"
+  | "placed"
+  | "accepted"
+  | "preparing"
+  | "ready"
+  | "on_the_way"
+  | "delivered"
+  | "picked_up"
+  | "cancelled"
+  | "rejected";
+export type ServerEvent =
+  | {
+      type: "heartbeat";
+      data: {};
+    }
+  | {
+      type: "error";
+      data: {
+        code: ErrorCode;
+        detail: string;
+      };
+    }
+  | {
+      type: "order.status";
+      data: {
+        orderId: string;
+        status: OrderStatus;
+      };
+    }
+  | {
+      type: "courier.pos";
+      data: {
+        orderId: string;
+        lat: number;
+        lng: number;
+        etaAt: string | null;
+      };
+    }
+  | {
+      type: "courier.jobs";
+      data: {};
+    }
+  | {
+      type: "account.changed";
+      data: {};
+    };
+export type ClientEvent = {
+  type: "heartbeat";
+  data: {};
+};
+export type Address = {
+  id: string;
+  userId: string;
+  label: string;
+  line: string;
+  lat: number;
+  lng: number;
+  note: string | null;
+  isApproximate: boolean;
+};
+export type Problem = {
+  type: "about:blank";
+  title: string;
+  status: number;
+  code: ErrorCode;
+  detail: string;
+  errors?: {
+    field: string;
+    message: string;
+  }[];
+  /** Values for the message that a client shows, such as `itemName` */
+  parameters?: {
+    [key: string]: string | number;
+  };
+};
+export type Role = "staff" | "courier" | "agent" | "admin";
+export type Level = "silver" | "gold" | "platinum";
+export type User = {
+  id: string;
+  name: string;
+  username: string;
+  phone: string | null;
+  bio: string | null;
+  roles: Role[];
+  level: Level;
+  completedOrders: number;
+  walletBalance: number;
+  referralCode: string;
+  studentStatus: "none" | "pending" | "verified" | "rejected";
+  studentExpiry: string | null;
+  mapVisible: boolean;
+  isOnboarded: boolean;
+};
+export type OrderLine = {
+  itemId: string;
+  name: string;
+  qty: number;
+  /** The names of the chosen options */
+  options: string[];
+  optionIds: string[];
+  /** Includes the options */
+  unitPrice: number;
+};
+export type Quote = {
+  items: OrderLine[];
+  subtotal: number;
+  deliveryFee: number;
+  discount: number;
+  walletUsed: number;
+  total: number;
+  cashbackAmount: number;
+};
+export type OrderMode = "delivery" | "pickup";
+export type VenueType = "restaurant" | "grocery";
+export type OrderVenue = {
+  id: string;
+  name: string;
+  type: VenueType;
+  cuisines: string[];
+  coverThumbnailUrl: string | null;
+  addressLine: string;
+  lat: number;
+  lng: number;
+  timeZone: string;
+};
+export type OrderAddress = {
+  id: string;
+  label: string;
+  line: string;
+  lat: number;
+  lng: number;
+  note: string | null;
+  isApproximate: boolean;
+};
+export type PaymentMethod = "card" | "paypal" | "cash" | "wallet";
+export type TimelineEntry = {
+  status: OrderStatus;
+  reason: string | null;
+  createdAt: string;
+};
+export type Refund = {
+  id: string;
+  userId: string;
+  amount: number;
+  destination: "wallet" | "card" | "paypal";
+  status: "pending" | "completed";
+  createdAt: string;
+};
+export type OrderDetail = {
+  id: string;
+  shortCode: string;
+  userId: string;
+  customerName: string;
+  customerPhone: string | null;
+  venueId: string;
+  venue: OrderVenue;
+  items: OrderLine[];
+  mode: OrderMode;
+  scheduledFor: string | null;
+  addressId: string | null;
+  address: OrderAddress | null;
+  isAddressApproximate: boolean;
+  kitchenNote: string | null;
+  courierNote: string | null;
+  subtotal: number;
+  deliveryFee: number;
+  discount: number;
+  walletUsed: number;
+  total: number;
+  /** What the customer pays in cash at the handover */
+  cashDue: number;
+  cashbackAmount: number;
+  paymentMethod: PaymentMethod;
+  status: OrderStatus;
+  statusChangedAt: string;
+  answerDueAt: string | null;
+  preparationDueAt: string | null;
+  etaAt: string | null;
+  courierId: string | null;
+  courierName: string | null;
+  courierLat: number | null;
+  courierLng: number | null;
+  rating: number | null;
+  canRate: boolean;
+  /** The statuses that the caller may set now */
+  nextStatuses: OrderStatus[];
+  createdAt: string;
+  timeline: TimelineEntry[];
+  refunds: Refund[];
+};
+export type CheckoutResult = {
+  order: OrderDetail;
+};
+export type Order = {
+  id: string;
+  shortCode: string;
+  userId: string;
+  customerName: string;
+  customerPhone: string | null;
+  venueId: string;
+  venue: OrderVenue;
+  items: OrderLine[];
+  mode: OrderMode;
+  scheduledFor: string | null;
+  addressId: string | null;
+  address: OrderAddress | null;
+  isAddressApproximate: boolean;
+  kitchenNote: string | null;
+  courierNote: string | null;
+  subtotal: number;
+  deliveryFee: number;
+  discount: number;
+  walletUsed: number;
+  total: number;
+  /** What the customer pays in cash at the handover */
+  cashDue: number;
+  cashbackAmount: number;
+  paymentMethod: PaymentMethod;
+  status: OrderStatus;
+  statusChangedAt: string;
+  answerDueAt: string | null;
+  preparationDueAt: string | null;
+  etaAt: string | null;
+  courierId: string | null;
+  courierName: string | null;
+  courierLat: number | null;
+  courierLng: number | null;
+  rating: number | null;
+  canRate: boolean;
+  /** The statuses that the caller may set now */
+  nextStatuses: OrderStatus[];
+  createdAt: string;
+};
+export type AssignedOrder = {
+  id: string;
+  shortCode: string;
+  userId: string;
+  customerName: string;
+  customerPhone: string | null;
+  venueId: string;
+  venue: OrderVenue;
+  items: OrderLine[];
+  mode: OrderMode;
+  scheduledFor: string | null;
+  addressId: string | null;
+  address: OrderAddress | null;
+  isAddressApproximate: boolean;
+  kitchenNote: string | null;
+  courierNote: string | null;
+  subtotal: number;
+  deliveryFee: number;
+  discount: number;
+  walletUsed: number;
+  total: number;
+  /** What the customer pays in cash at the handover */
+  cashDue: number;
+  cashbackAmount: number;
+  paymentMethod: PaymentMethod;
+  status: OrderStatus;
+  statusChangedAt: string;
+  answerDueAt: string | null;
+  preparationDueAt: string | null;
+  etaAt: string | null;
+  courierId: string | null;
+  courierName: string | null;
+  courierLat: number | null;
+  courierLng: number | null;
+  rating: number | null;
+  canRate: boolean;
+  /** The statuses that the caller may set now */
+  nextStatuses: OrderStatus[];
+  createdAt: string;
+  canRelease: boolean;
+};
+export type JobOffer = {
+  orderId: string;
+  venueName: string;
+  venueAddressLine: string;
+  venueCoverUrl: string | null;
+  pickupDistanceMeters: number;
+  deliveryDistanceMeters: number;
+  isAddressApproximate: boolean;
+  itemCount: number;
+  cashDue: number;
+  isReady: boolean;
+  preparationDueAt: string | null;
+};
+export type CourierJobs = {
+  isOnDuty: boolean;
+  canTakeJob: boolean;
+  assignedOrders: AssignedOrder[];
+  offers: JobOffer[];
+  today: {
+    deliveryCount: number;
+    cashCollected: number;
+  };
+};
+export type VenueSummary = {
+  id: string;
+  name: string;
+  type: VenueType;
+  cuisines: string[];
+  coverThumbnailUrl: string | null;
+  areaName: string;
+  lat: number;
+  lng: number;
+  isOpen: boolean;
+  deliveryFee: number;
+  minOrder: number;
+  acceptsBookings: boolean;
+  tableDiscountPct: number;
+  rating: number | null;
+  ratingCount: number;
+  isFavorite: boolean;
+  distanceMeters: number;
+  /** Until delivery, or until pickup when `isPickupOnly` */
+  etaMinutes: number;
+  isPickupOnly: boolean;
+  isNewlyOpened: boolean;
+};
+export type VenueSort = "distance" | "rating" | "deliveryFee" | "newest";
+export type OpeningInterval = {
+  /** 0 is Sunday */
+  day: number;
+  open: string;
+  /** At or before `open`: the next day */
+  close: string;
+};
+export type Venue = {
+  id: string;
+  name: string;
+  type: VenueType;
+  description: string;
+  cuisines: string[];
+  coverUrl: string | null;
+  coverThumbnailUrl: string | null;
+  addressLine: string;
+  areaName: string;
+  lat: number;
+  lng: number;
+  timeZone: string;
+  openingHours: OpeningInterval[];
+  isOpen: boolean;
+  /** When a closed venue opens next */
+  opensAt: string | null;
+  isPaused: boolean;
+  pausedUntil: string | null;
+  deliveryRadiusKm: number;
+  deliveryFee: number;
+  minOrder: number;
+  acceptsBookings: boolean;
+  tableDiscountPct: number;
+  seatCapacity: number;
+  isPublished: boolean;
+  rating: number | null;
+  ratingCount: number;
+  isFavorite: boolean;
+  /** Only for admins and the venue's staff */
+  staffIds?: string[];
+};
+export type Dish = {
+  id: string;
+  venueId: string;
+  name: string;
+  description: string;
+  price: number;
+  photoThumbnailUrl: string | null;
+  venueName: string;
+  isVenueOpen: boolean;
+  distanceMeters: number;
+};
+export type Cuisine = {
+  name: string;
+  venueCount: number;
+};
+export type Area = {
+  name: string;
+  lat: number;
+  lng: number;
+  venueCount: number;
+};
+export type MenuOption = {
+  id: string;
+  name: string;
+  price: number;
+  /** The name of its option group; null for an extra without limits */
+  group: string | null;
+};
+export type OptionGroup = {
+  name: string;
+  minSelections: number;
+  maxSelections: number;
+};
+export type MenuItem = {
+  id: string;
+  venueId: string;
+  category: string;
+  name: string;
+  description: string;
+  price: number;
+  allergens: string[];
+  options: MenuOption[];
+  optionGroups: OptionGroup[];
+  available: boolean;
+  photoUrl: string | null;
+  photoThumbnailUrl: string | null;
+};
+export type StaffVenue = {
+  id: string;
+  name: string;
+  areaName: string;
+  newOrderIds: string[];
+  /** Orders completed since midnight in the venue's time zone */
+  today: {
+    orderCount: number;
+    sales: number;
+  };
+};
+export type Config = {
+  currencyCode: string;
+  minorUnitDigits: number;
+  timeZone: string;
+  paymentMethods: PaymentMethod[];
+  /** The server's time, for countdowns on a device whose clock is wrong */
+  now: string;
+};
+export type Wallet = {
+  level: Level;
+  minCompletedOrders: number;
+  cashbackPct: number;
+  balance: number;
+  completedOrders: number;
+  referralCode: string;
+  nextLevel: {
+    level: Level;
+    minCompletedOrders: number;
+    cashbackPct: number;
+  } | null;
+};
+export type WalletTransaction = {
+  id: string;
+  userId: string;
+  amount: number;
+  kind: "cashback" | "referral" | "payment" | "refund" | "adjustment";
+  refId: string;
+  reason: string | null;
+  createdAt: string;
+};
+export const {
+  useOpenSocketQuery,
+  useListAddressesQuery,
+  useCreateAddressMutation,
+  useReplaceAddressMutation,
+  useDeleteAddressMutation,
+  useCreateSessionMutation,
+  useDeleteSessionMutation,
+  useListOrderSlotsQuery,
+  useQuoteOrderQuery,
+  useCreateOrderMutation,
+  useListOrdersQuery,
+  useSetCourierStatusMutation,
+  useReportCourierPositionMutation,
+  useGetCourierJobsQuery,
+  useAssignOrderMutation,
+  useReleaseOrderMutation,
+  useListVenuesQuery,
+  useCreateVenueMutation,
+  useSearchDishesQuery,
+  useListCuisinesQuery,
+  useListAreasQuery,
+  useGetMenuQuery,
+  useCreateMenuItemMutation,
+  useUpdateMenuItemMutation,
+  useArchiveMenuItemMutation,
+  useListVenueOrdersQuery,
+  useGetOrderQuery,
+  useChangeOrderStatusMutation,
+  useCancelOrderMutation,
+  useRateOrderMutation,
+  useListStaffVenuesQuery,
+  useGetHealthQuery,
+  useGetConfigQuery,
+  useGetAccountQuery,
+  useUpdateAccountMutation,
+  useSetUserRolesMutation,
+  useGetVenueQuery,
+  useUpdateVenueMutation,
+  useAddFavoriteMutation,
+  useRemoveFavoriteMutation,
+  useGetWalletQuery,
+  useListWalletTransactionsQuery,
+  useAdjustWalletMutation,
+} = injectedRtkApi;

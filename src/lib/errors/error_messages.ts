@@ -1,0 +1,57 @@
+import type { AppError, AppErrorCode } from './app_error';
+
+type MoneyFormatter = (amount: number) => string;
+type MessageBuilder = (parameters: NonNullable<AppError['parameters']>, formatMoney: MoneyFormatter) => string;
+
+const MESSAGE_BY_CODE: Record<AppErrorCode, string | MessageBuilder> = {
+  // General
+  offline: "You're offline. Connect and try again.",
+  unreachable: "We can't reach Tuckin right now. Check your connection and try again.",
+  unexpected: 'Something went wrong. Please try again.',
+  validation_failed: "Some of those details don't look right. Check them and try again.",
+  unauthenticated: "You've been signed out. Sign in to carry on.",
+  forbidden: "Your account isn't allowed to do that.",
+  not_found: "That isn't available any more.",
+  payload_too_large: "That's too large to send.",
+  idempotency_key_reused: 'That was already sent. Check whether it went through before trying again.',
+  rate_limited: 'Too many tries. Wait a minute and try again.',
+  internal_error: 'Something went wrong on our side. Please try again.',
+  provider_unavailable: "A service we rely on isn't answering. Try again in a moment.",
+
+  // Accounts
+  invalid_id_token: "Google couldn't confirm that account. Please try again.",
+  account_suspended: 'This account has been suspended.',
+  username_taken: 'That username is taken. Try another.',
+  invalid_phone: 'Enter a full phone number. Start with + for another country.',
+  address_limit_reached: 'Your address book is full. Remove one to add another.',
+
+  // Checkout
+  venue_closed: "This place isn't taking orders right now. You can schedule for later.",
+  item_unavailable: ({ itemName = 'An item in your cart' }) => `${itemName} is sold out. Remove it to carry on.`,
+  option_unavailable: ({ itemName }) => `An option you chose for ${itemName} is no longer offered. Add it again.`,
+  invalid_option_selection: ({ itemName }) => `The choices for ${itemName} have changed. Add it again.`,
+  price_changed: ({ total }, formatMoney) => `Prices have changed. Your total is now ${formatMoney(Number(total))}.`,
+  below_minimum_order: ({ missingAmount, minOrder }, formatMoney) =>
+    `Add ${formatMoney(Number(missingAmount))} more to reach the ${formatMoney(Number(minOrder))} minimum.`,
+  address_required: 'Choose a delivery address.',
+  outside_delivery_radius: "This place doesn't deliver that far. Choose pickup or another address.",
+  schedule_too_soon: ({ minLeadMinutes }) => `Choose a time at least ${minLeadMinutes} minutes from now.`,
+  schedule_too_far: ({ maxLeadDays }) => `Choose a time within the next ${maxLeadDays} days.`,
+  schedule_outside_hours: 'This place is closed at that time. Choose another.',
+
+  // Payments
+  insufficient_balance: "There isn't enough in the wallet for that.",
+
+  // Orders and couriers
+  invalid_transition: "This has just changed, so that's no longer possible.",
+  order_not_rateable: 'This order has already been rated.',
+  job_unavailable: 'That delivery is no longer available.',
+  job_limit_reached: 'You can carry two orders at a time. Finish one first.',
+  courier_off_duty: 'Go on duty to take deliveries.',
+};
+
+export function getErrorMessage(error: AppError, formatMoney: MoneyFormatter): string {
+  // A server that is newer than this build can send a code that is not in the table.
+  const message = MESSAGE_BY_CODE[error.code] ?? MESSAGE_BY_CODE.unexpected;
+  return typeof message === 'string' ? message : message(error.parameters ?? {}, formatMoney);
+}

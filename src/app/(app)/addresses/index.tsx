@@ -1,0 +1,1 @@
+export { AddressListScreen as default } from '@/screens/addresses/address_list_screen';

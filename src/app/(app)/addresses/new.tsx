@@ -1,0 +1,1 @@
+export { NewAddressScreen as default } from '@/screens/addresses/address_form_screen';

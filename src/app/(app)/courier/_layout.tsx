@@ -1,0 +1,1 @@
+export { CourierLayout as default } from '@/screens/courier/courier_layout';

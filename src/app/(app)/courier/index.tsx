@@ -1,0 +1,1 @@
+export { CourierScreen as default } from '@/screens/courier/courier_screen';

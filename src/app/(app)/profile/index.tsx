@@ -1,0 +1,1 @@
+export { OwnProfileScreen as default } from '@/screens/profile/own_profile_screen';

@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import { memo, useState, type ReactElement } from 'react';
+import type { Choice } from '@/components/controls/choice';
+import { SegmentedPill } from '@/components/controls/segmented_pill';
+import { SearchButton } from '@/components/forms/search_field';
+import { DOCK_CARD_INSET } from '@/components/layout/floating_dock';
+import { Section } from '@/components/layout/section';
+import { Column, Row } from '@/components/layout/stacks';
+import { EmptyState } from '@/components/states/empty_state';
+import { VenueFilterButton } from '@/components/venues/venue_filter_button';
+import type { VenueFilter } from '@/components/venues/venue_filter_sheet';
+import { VenueList } from '@/components/venues/venue_list';
+import type { VenueType } from '@/generated/api';
+import { useLayout } from '@/hooks/use_layout';
+import type { Position } from '@/lib/device/location';
+import { CuisineRail } from './cuisine_rail';
+import { ReorderRail } from './reorder_rail';
+
+const DEFAULT_FILTER: VenueFilter = { sort: 'distance', isOpenOnly: true, isFavoriteOnly: false };
+
+const TYPE_CHOICES: Choice<VenueType>[] = [
+  { value: 'restaurant', label: 'Food', icon: 'restaurant' },
+  { value: 'grocery', label: 'Grocery', icon: 'basket' },
+];
+
+function NoVenuesState({
+  filter,
+  onChange,
+}: {
+  filter: VenueFilter;
+  onChange: (filter: VenueFilter) => void;
+}): ReactElement {
+  if (filter.isFavoriteOnly) {
+    return (
+      <EmptyState
+        illustration="redHeart"
+        title="No favourites here"
+        hint="Tap the heart on a place to keep it close."
+        action={{ label: 'Show all places', onPress: () => onChange(DEFAULT_FILTER) }}
+      />
+    );
+  }
+  if (filter.isOpenOnly) {
+    return (
+      <EmptyState
+        illustration="alarmClock"
+        title="Nothing open nearby"
+        hint="Places that are closed can still take an order for later."
+        action={{ label: 'Show closed places', onPress: () => onChange({ ...filter, isOpenOnly: false }) }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      illustration="worldMap"
+      title="No places nearby"
+      hint="Tuckin hasn't reached this address yet."
+      action={{ label: 'Try another address', onPress: () => router.push('/addresses/new') }}
+    />
+  );
+}
+
+export const HomeFeed = memo(function HomeFeed(position: Position): ReactElement {
+  const { isTablet, tabBarInset } = useLayout();
+  const [category, setCategory] = useState<{ type: VenueType; cuisine?: string }>({ type: 'restaurant' });
+  const [filter, setFilter] = useState(DEFAULT_FILTER);
+  const { type, cuisine } = category;
+  const ControlStack = isTablet ? Row : Column;
+
+  const header = (
+    <Column gap="lg">
+      <ControlStack gap="md">
+        <Column isFlexible={isTablet}>
+          <SearchButton label="Search places and dishes" onPress={() => router.push('/search')} />
+        </Column>
+        <Column isFlexible={isTablet}>
+          <SegmentedPill
+            label="Kind of place"
+            choices={TYPE_CHOICES}
+            value={type}
+            onChange={(newType) => setCategory({ type: newType })}
+          />
+        </Column>
+      </ControlStack>
+      <CuisineRail
+        filter={{ ...position, type }}
+        selectedCuisine={cuisine}
+        onSelect={(newCuisine) => setCategory({ type, cuisine: newCuisine })}
+      />
+      {!cuisine && <ReorderRail type={type} />}
+      <Section
+        title={`${cuisine ?? (type === 'grocery' ? 'Shops' : 'Restaurants')} near you`}
+        action={<VenueFilterButton filter={filter} defaultFilter={DEFAULT_FILTER} onChange={setFilter} />}
+      />
+    </Column>
+  );
+
+  return (
+    <VenueList
+      filter={{ ...position, ...category, ...filter }}
+      header={header}
+      emptyState={<NoVenuesState filter={filter} onChange={setFilter} />}
+      bottomInset={tabBarInset + 2 * DOCK_CARD_INSET}
+    />
+  );
+});

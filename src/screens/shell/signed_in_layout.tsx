@@ -1,0 +1,39 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, Row } from '@/components/layout/stacks';
+import { Sidebar } from '@/components/shell/sidebar';
+import { useGetAccountQuery, useGetConfigQuery, useListAddressesQuery } from '@/generated/api';
+import { useAppSelector } from '@/hooks/use_app_store';
+import { useLayout } from '@/hooks/use_layout';
+import { useTheme } from '@/hooks/use_theme';
+
+/** Keeps the queries subscribed whose results the account slice stores. */
+function AccountSync(): null {
+  useGetAccountQuery();
+  useGetConfigQuery();
+  useListAddressesQuery();
+  return null;
+}
+
+export function SignedInLayout(): ReactElement | null {
+  const { colors } = useTheme();
+  const { isTablet } = useLayout();
+  const insets = useSafeAreaInsets();
+  const isSignedIn = useAppSelector((state) => state.account.user !== null);
+  // Everything below needs an account, so it unmounts in the same render as the sign-out, sheets included.
+  if (!isSignedIn) return null;
+
+  return (
+    <Portal.Host>
+      <AccountSync />
+      <Row gap="none" align="stretch" isFlexible style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+        {isTablet && <Sidebar />}
+        <Column role="main" isFlexible>
+          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+        </Column>
+      </Row>
+    </Portal.Host>
+  );
+}

@@ -1,0 +1,52 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/layout/screen';
+import { ScrollContent } from '@/components/layout/scroll_content';
+import { TwoPanes } from '@/components/layout/two_panes';
+import { OrderReceipt } from '@/components/orders/order_receipt';
+import { OrderTimeline } from '@/components/orders/order_timeline';
+import { QueryView } from '@/components/states/query_view';
+import { ScreenSkeleton } from '@/components/states/skeleton';
+import { useGetOrderQuery } from '@/generated/api';
+import { useLayout } from '@/hooks/use_layout';
+import { OrderActions } from './order_actions';
+import { OrderHeadline } from './order_headline';
+import { OrderParties } from './order_parties';
+import { RatingCard } from './rating_card';
+import { TrackingCover } from './tracking_cover';
+
+/** The ETA of a waiting order moves with the clock, without any event. */
+const ETA_REFRESH_INTERVAL_MS = 60_000;
+
+export function TrackingScreen(): ReactElement {
+  const { orderId } = useLocalSearchParams<{ orderId: string }>();
+  const { isDesktop } = useLayout();
+  const query = useGetOrderQuery({ id: orderId }, { pollingInterval: ETA_REFRESH_INTERVAL_MS });
+  return (
+    <Screen title={query.currentData ? `Order ${query.currentData.shortCode}` : 'Order'}>
+      <QueryView query={query} skeleton={<ScreenSkeleton bannerHeight={180} leading="avatar" />}>
+        {(order) => (
+          <ScrollContent isFullWidth={isDesktop} onRefresh={query.refetch}>
+            <TwoPanes
+              start={
+                <>
+                  <TrackingCover order={order} />
+                  <OrderHeadline order={order} />
+                  {(order.canRate || order.rating !== null) && <RatingCard order={order} />}
+                  <OrderTimeline timeline={order.timeline} mode={order.mode} timeZone={order.venue.timeZone} />
+                  <OrderActions order={order} />
+                </>
+              }
+              end={
+                <>
+                  <OrderParties order={order} />
+                  <OrderReceipt order={order} />
+                </>
+              }
+            />
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

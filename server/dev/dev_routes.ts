@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instantSchema } from '../src/http/common_schemas.ts';
+import { createPageSchema, toSinglePage } from '../src/http/pagination.ts';
 import { defineRoute, type Route } from '../src/http/route.ts';
 import { advanceClockAndRunJobs, type DevContext } from './dev_context.ts';
 
@@ -7,6 +8,17 @@ const MAX_ADVANCE_SECONDS = 20 * 365 * 24 * 3600;
 
 export function createDevRoutes(context: DevContext): Route[] {
   return [
+    defineRoute({
+      method: 'get',
+      path: '/dev/pushes',
+      operationId: 'listPushes',
+      summary: 'List the recorded pushes, oldest first',
+      access: 'public',
+      result: createPageSchema(
+        z.object({ userId: z.string(), title: z.string(), body: z.string(), data: z.unknown() }),
+      ),
+      handler: () => toSinglePage(context.pushSender.pushes),
+    }),
     defineRoute({
       method: 'post',
       path: '/dev/clock',

@@ -11,6 +11,7 @@ import { createDevRoutes } from './dev_routes.ts';
 import { FakeClock } from './fakes/fake_clock.ts';
 import { FAKE_ADMIN_EMAIL, fakeGoogleVerifier } from './fakes/fake_google_verifier.ts';
 import { createMemoryEventBus } from './fakes/memory_event_bus.ts';
+import { RecordingPushSender } from './fakes/recording_push_sender.ts';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 
@@ -62,6 +63,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     logger,
     eventBus: options.eventBus === 'postgres' ? await createPostgresEventBus(pool, logger) : createMemoryEventBus(),
     googleVerifier: fakeGoogleVerifier,
+    pushSender: new RecordingPushSender(),
   };
 
   await options.prepareData?.(context);

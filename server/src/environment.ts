@@ -20,6 +20,7 @@ const environmentSchema = z.object({
   CURRENCY_CODE: z.enum(Intl.supportedValuesOf('currency'), 'Expected an ISO 4217 code').default('USD'),
   TIME_ZONE: timeZoneSchema.default('UTC'),
   DEFAULT_PHONE_REGION: z.enum(getCountries(), 'Expected an ISO 3166-1 alpha-2 code').default('US'),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -5,6 +5,7 @@ import { courierModule } from './modules/couriers/courier_module.ts';
 import { discoveryModule } from './modules/discovery/discovery_module.ts';
 import type { FeatureModule } from './modules/feature_module.ts';
 import { menuModule } from './modules/menus/menu_module.ts';
+import { notificationModule } from './modules/notifications/notification_module.ts';
 import { orderModule } from './modules/orders/order_module.ts';
 import { staffModule } from './modules/staff/staff_module.ts';
 import { systemModule } from './modules/system/system_module.ts';
@@ -19,6 +20,7 @@ export const featureModules: FeatureModule[] = [
   courierModule,
   discoveryModule,
   menuModule,
+  notificationModule,
   orderModule,
   staffModule,
   systemModule,

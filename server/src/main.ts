@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { Expo } from 'expo-server-sdk';
 import { createApp } from './app.ts';
 import type { AppContext } from './context/app_context.ts';
 import { createDatabase, createPool } from './db/database.ts';
@@ -8,6 +9,7 @@ import { jobs } from './feature_modules.ts';
 import { createLogger } from './http/logging.ts';
 import { createRateLimiter } from './http/rate_limits.ts';
 import { scheduleJobs } from './jobs/job_scheduler.ts';
+import { ExpoPushSender } from './modules/notifications/expo_push_sender.ts';
 import { systemClock } from './providers/clock.ts';
 import { createGoogleVerifier, GOOGLE_KEY_SET_URL } from './providers/google_verifier.ts';
 import { createPostgresEventBus } from './realtime/postgres_event_bus.ts';
@@ -18,13 +20,16 @@ async function runServer(): Promise<void> {
   await migrateDatabase(environment.DATABASE_URL);
 
   const pool = createPool(environment.DATABASE_URL, logger);
+  const database = createDatabase(pool);
+  const expo = new Expo({ accessToken: environment.EXPO_ACCESS_TOKEN });
   const context: AppContext = {
     config: toAppConfig(environment),
-    database: createDatabase(pool),
+    database,
     clock: systemClock,
     logger,
     eventBus: await createPostgresEventBus(pool, logger),
     googleVerifier: createGoogleVerifier(environment.GOOGLE_CLIENT_IDS, GOOGLE_KEY_SET_URL),
+    pushSender: new ExpoPushSender(expo, { database, clock: systemClock, logger }),
   };
 
   const app = createApp({ context, rateLimiter: createRateLimiter(pool), webDirectory: environment.WEB_DIRECTORY });
@@ -34,6 +39,7 @@ async function runServer(): Promise<void> {
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   await Promise.all([app.close(), stopJobs()]);
+  await context.pushSender.close();
   await context.eventBus.close();
   await pool.end();
 }

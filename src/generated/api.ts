@@ -9,6 +9,7 @@ export const addTagTypes = [
   "discovery",
   "venues",
   "menus",
+  "notifications",
   "staff",
   "system",
   "users",
@@ -256,6 +257,48 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["menus"],
+      }),
+      registerDevice: build.mutation<
+        RegisterDeviceApiResponse,
+        RegisterDeviceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/devices`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["notifications"],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["notifications"],
+      }),
+      countUnreadNotifications: build.query<
+        CountUnreadNotificationsApiResponse,
+        CountUnreadNotificationsApiArg
+      >({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ["notifications"],
+      }),
+      markNotificationsRead: build.mutation<
+        MarkNotificationsReadApiResponse,
+        MarkNotificationsReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/read`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["notifications"],
       }),
       listVenueOrders: build.query<
         ListVenueOrdersApiResponse,
@@ -672,6 +715,30 @@ export type ArchiveMenuItemApiResponse = unknown;
 export type ArchiveMenuItemApiArg = {
   id: string;
 };
+export type RegisterDeviceApiResponse = unknown;
+export type RegisterDeviceApiArg = {
+  body: {
+    pushToken: string;
+  };
+};
+export type ListNotificationsApiResponse = /** status 200 Success */ {
+  items: UserNotification[];
+  nextCursor: string | null;
+};
+export type ListNotificationsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CountUnreadNotificationsApiResponse =
+  /** status 200 Success */ UnreadCount;
+export type CountUnreadNotificationsApiArg = void;
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  body: {
+    /** The newest notification that was shown */
+    lastId: string;
+  };
+};
 export type ListVenueOrdersApiResponse = /** status 200 Success */ {
   items: Order[];
   nextCursor: string | null;
@@ -842,6 +909,18 @@ export type ErrorCode =
   | "job_unavailable"
   | "job_limit_reached"
   | "courier_off_duty";
+export type NotificationKind =
+  | "order"
+  | "staff_order"
+  | "courier_job"
+  | "friend"
+  | "split"
+  | "booking"
+  | "wallet"
+  | "student"
+  | "support"
+  | "message"
+  | "call";
 export type OrderStatus =
   | "awaiting_split"
   | "placed"
@@ -864,6 +943,20 @@ export type ServerEvent =
         code: ErrorCode;
         detail: string;
       };
+    }
+  | {
+      type: "notification";
+      data: {
+        kind: NotificationKind;
+        title: string;
+        body: string;
+        /** The screen of the app that the notification opens */
+        path: string;
+      };
+    }
+  | {
+      type: "notification.read";
+      data: {};
     }
   | {
       type: "order.status";
@@ -1250,6 +1343,19 @@ export type MenuItem = {
   photoUrl: string | null;
   photoThumbnailUrl: string | null;
 };
+export type UserNotification = {
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  /** The screen of the app that the notification opens */
+  path: string;
+  id: string;
+  isRead: boolean;
+  createdAt: string;
+};
+export type UnreadCount = {
+  unreadCount: number;
+};
 export type StaffVenue = {
   id: string;
   name: string;
@@ -1317,6 +1423,10 @@ export const {
   useCreateMenuItemMutation,
   useUpdateMenuItemMutation,
   useArchiveMenuItemMutation,
+  useRegisterDeviceMutation,
+  useListNotificationsQuery,
+  useCountUnreadNotificationsQuery,
+  useMarkNotificationsReadMutation,
   useListVenueOrdersQuery,
   useGetOrderQuery,
   useChangeOrderStatusMutation,

@@ -67,6 +67,7 @@ CREATE TABLE "notifications" (
 	"title" text NOT NULL,
 	"body" text NOT NULL,
 	"path" text NOT NULL,
+	"deduplication_key" text,
 	"is_read" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -250,6 +251,7 @@ CREATE INDEX "menu_items_venue_id_sort_index_index" ON "menu_items" USING btree 
 CREATE INDEX "menu_items_search_index" ON "menu_items" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "devices_session_id_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_id_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_user_id_deduplication_key_index" ON "notifications" USING btree ("user_id","deduplication_key");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not "notifications"."is_read";--> statement-breakpoint
 CREATE INDEX "push_tickets_check_due_at_index" ON "push_tickets" USING btree ("check_due_at");--> statement-breakpoint
 CREATE INDEX "order_status_changes_order_id_index" ON "order_status_changes" USING btree ("order_id");--> statement-breakpoint

@@ -15,6 +15,9 @@ export const heartbeatEvent: EventContract = { type: 'heartbeat', data: z.object
 /** The answer to a client frame that was refused. */
 export const frameErrorEvent = defineServerEvent('error', z.object({ code: errorCodeSchema, detail: z.string() }));
 
+/** With this many frames waiting, the socket is not read, so that a fast sender cannot fill the memory. */
+const MAX_PENDING_FRAME_COUNT = 32;
+
 const frameSchema = z.object({ type: z.string(), data: z.unknown() });
 
 export interface ClientFrameOptions {
@@ -35,6 +38,7 @@ function parseFrame(frameText: string): Frame {
 export function receiveFrames(socket: WebSocket, caller: Caller, options: ClientFrameOptions): void {
   const { context, clientEvents, rateLimiter } = options;
   let lastFrame = Promise.resolve();
+  let pendingFrameCount = 0;
 
   async function dispatchFrame(frameText: string): Promise<void> {
     await rateLimiter.consumePoint('user', caller.id);
@@ -57,6 +61,12 @@ export function receiveFrames(socket: WebSocket, caller: Caller, options: Client
   socket.on('message', (frameBytes: Buffer) => {
     // After a sign-out the socket is closing, and a client that ignores the close frame can still write to it.
     if (socket.readyState !== socket.OPEN) return;
-    lastFrame = lastFrame.then(() => dispatchFrame(frameBytes.toString())).catch(reportFailure);
+    pendingFrameCount += 1;
+    if (pendingFrameCount >= MAX_PENDING_FRAME_COUNT) socket.pause();
+    lastFrame = lastFrame.then(async () => {
+      await dispatchFrame(frameBytes.toString()).catch(reportFailure);
+      pendingFrameCount -= 1;
+      if (pendingFrameCount === 0 && socket.isPaused) socket.resume();
+    });
   });
 }

@@ -22,14 +22,23 @@ export function pushToUsers(
   });
 }
 
-/** Adds `content` to each user's notifications, then tells their sockets and devices once it is committed. */
-export async function notifyUsers(context: AppContext, userIds: string[], content: NotificationContent): Promise<void> {
-  const recipientIds = [...new Set(userIds)];
-  if (recipientIds.length === 0) return;
+/**
+ * Adds `content` to each user's notifications, then tells their sockets and devices once it is committed.
+ * A user who already has a notification with `deduplicationKey` is skipped.
+ */
+export async function notifyUsers(
+  context: AppContext,
+  userIds: string[],
+  { deduplicationKey, ...content }: NotificationContent & { deduplicationKey?: string },
+): Promise<void> {
+  if (userIds.length === 0) return;
   const createdAt = context.clock.getNow();
-  await context.database
+  const recipients = await context.database
     .insert(notifications)
-    .values(recipientIds.map((userId) => ({ ...content, userId, createdAt })));
+    .values([...new Set(userIds)].map((userId) => ({ ...content, userId, deduplicationKey, createdAt })))
+    .onConflictDoNothing()
+    .returning({ id: notifications.userId });
+  const recipientIds = recipients.map(({ id }) => id);
   await publishEvent(context, notificationEvent, recipientIds, content);
   await pushToUsers(context, recipientIds, content);
 }

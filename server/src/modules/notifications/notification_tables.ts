@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { createId, defineInstantColumn } from '../../db/columns.ts';
 import { sessions } from '../auth/session_tables.ts';
 import { users } from '../users/user_tables.ts';
@@ -16,11 +16,13 @@ export const notifications = pgTable(
     title: text().notNull(),
     body: text().notNull(),
     path: text().notNull(),
+    deduplicationKey: text(),
     isRead: boolean().notNull().default(false),
     createdAt: defineInstantColumn().notNull(),
   },
   (table) => [
     index().on(table.userId, table.id),
+    uniqueIndex().on(table.userId, table.deduplicationKey),
     index('notifications_unread_index')
       .on(table.userId)
       .where(sql`not ${table.isRead}`),

@@ -3,6 +3,12 @@ import { publishEvent } from '../../realtime/events.ts';
 import { listCourierIdsNear } from '../couriers/courier_status_service.ts';
 import { isReleasedToVenue } from './order_access.ts';
 import { courierJobsChangedEvent, orderStatusEvent } from './order_events.ts';
+import {
+  notifyAssignedCourier,
+  notifyNearbyCouriers,
+  notifyOrderCustomers,
+  notifyOrderStaff,
+} from './order_notifications.ts';
 import type { OrderRecord } from './order_queries.ts';
 
 /** Tells everyone who follows the order that it changed. */
@@ -10,13 +16,19 @@ export async function announceOrder(
   context: AppContext,
   { order, venue }: Pick<OrderRecord, 'order' | 'venue'>,
 ): Promise<void> {
-  const recipientIds = [order.userId];
-  if (isReleasedToVenue(order, context.clock.getNow())) recipientIds.push(...venue.staffIds);
+  const customerIds = [order.userId];
+  const staffIds = isReleasedToVenue(order, context.clock.getNow()) ? venue.staffIds : [];
+  const recipientIds = [...customerIds, ...staffIds];
   if (order.courierId) recipientIds.push(order.courierId);
   await publishEvent(context, orderStatusEvent, recipientIds, { orderId: order.id, status: order.status });
+  await notifyOrderCustomers(context, order, customerIds);
+  await notifyOrderStaff(context, order, staffIds);
+  await notifyAssignedCourier(context, order);
 
   const hasBeenOffered = order.mode === 'delivery' && order.preparationDueAt !== null;
   if (hasBeenOffered && order.status !== 'on_the_way' && order.status !== 'delivered') {
-    await publishEvent(context, courierJobsChangedEvent, await listCourierIdsNear(context, venue), {});
+    const courierIds = await listCourierIdsNear(context, venue);
+    await publishEvent(context, courierJobsChangedEvent, courierIds, {});
+    await notifyNearbyCouriers(context, order, courierIds);
   }
 }

@@ -1,4 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import pg from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/tuckin_dev';
@@ -7,6 +10,11 @@ export const devDatabaseUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 
 function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** Each database has one temporary media directory, the same on every start. */
+export function getMediaDirectory(databaseUrl: string): string {
+  return join(tmpdir(), `${getDatabaseName(databaseUrl)}_media`);
 }
 
 function getSiblingDatabaseUrl(databaseName: string): string {
@@ -67,4 +75,5 @@ export async function createTemporaryDatabase(templateUrl = getSiblingDatabaseUr
 
 export async function dropTemporaryDatabase(databaseUrl: string): Promise<void> {
   await runMaintenanceQuery(`drop database if exists ${quoteDatabaseName(databaseUrl)} with (force)`);
+  await rm(getMediaDirectory(databaseUrl), { recursive: true, force: true });
 }

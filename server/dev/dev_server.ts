@@ -5,8 +5,10 @@ import { createDatabase, createPool } from '../src/db/database.ts';
 import { createLogger } from '../src/http/logging.ts';
 import { createRateLimiter } from '../src/http/rate_limits.ts';
 import { systemClock, type Clock } from '../src/providers/clock.ts';
+import { createDiskMediaStorage } from '../src/providers/media_storage.ts';
 import { createPostgresEventBus } from '../src/realtime/postgres_event_bus.ts';
 import type { DevContext } from './dev_context.ts';
+import { getMediaDirectory } from './dev_database.ts';
 import { createDevRoutes } from './dev_routes.ts';
 import { FakeClock } from './fakes/fake_clock.ts';
 import { FAKE_ADMIN_EMAIL, fakeGoogleVerifier } from './fakes/fake_google_verifier.ts';
@@ -63,6 +65,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     logger,
     eventBus: options.eventBus === 'postgres' ? await createPostgresEventBus(pool, logger) : createMemoryEventBus(),
     googleVerifier: fakeGoogleVerifier,
+    mediaStorage: createDiskMediaStorage(getMediaDirectory(options.databaseUrl)),
     pushSender: new RecordingPushSender(),
   };
 

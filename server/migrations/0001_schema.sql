@@ -30,12 +30,42 @@ CREATE TABLE "on_duty_couriers" (
 	"earth_point" "cube" GENERATED ALWAYS AS (to_earth_point("on_duty_couriers"."lat", "on_duty_couriers"."lng")) STORED
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "friendships" (
+	"user_a" uuid NOT NULL,
+	"user_b" uuid NOT NULL,
+	"status" text NOT NULL,
+	"requested_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "friendships_user_a_user_b_pk" PRIMARY KEY("user_a","user_b"),
+	CONSTRAINT "friendships_pair_order" CHECK ("friendships"."user_a" < "friendships"."user_b")
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
 	"request_hash" text NOT NULL,
 	"resource_id" uuid NOT NULL,
 	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"purpose" text,
+	"is_attached" boolean DEFAULT false NOT NULL,
+	"media_type" text NOT NULL,
+	"content_type" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"duration_seconds" double precision,
+	"thumbhash" text,
+	"expires_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "menu_items" (
@@ -153,6 +183,7 @@ CREATE TABLE "users" (
 	"username" text NOT NULL,
 	"phone" text,
 	"bio" text,
+	"avatar_media_id" uuid,
 	"roles" text[] DEFAULT '{}' NOT NULL,
 	"level" text DEFAULT 'silver' NOT NULL,
 	"completed_orders" integer DEFAULT 0 NOT NULL,
@@ -162,7 +193,9 @@ CREATE TABLE "users" (
 	"student_expiry" date,
 	"map_visible" boolean DEFAULT false NOT NULL,
 	"suspended_at" timestamp (3) with time zone,
+	"deleted_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (to_search_text(array["users"."name", "users"."username"])) STORED,
 	CONSTRAINT "users_google_subject_unique" UNIQUE("google_subject"),
 	CONSTRAINT "users_username_unique" UNIQUE("username"),
 	CONSTRAINT "users_referral_code_unique" UNIQUE("referral_code"),
@@ -227,7 +260,12 @@ CREATE TABLE "oversized_bus_messages" (
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "on_duty_couriers" ADD CONSTRAINT "on_duty_couriers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_user_a_users_id_fk" FOREIGN KEY ("user_a") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_user_b_users_id_fk" FOREIGN KEY ("user_b") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -247,6 +285,10 @@ CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "on_duty_couriers_earth_point_index" ON "on_duty_couriers" USING gist ("earth_point");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "friendships_user_b_index" ON "friendships" USING btree ("user_b");--> statement-breakpoint
+CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "media_expires_at_index" ON "media" USING btree ("expires_at") WHERE "media"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "menu_items_venue_id_sort_index_index" ON "menu_items" USING btree ("venue_id","sort_index");--> statement-breakpoint
 CREATE INDEX "menu_items_search_index" ON "menu_items" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "devices_session_id_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
@@ -261,6 +303,7 @@ CREATE INDEX "orders_courier_id_status_index" ON "orders" USING btree ("courier_
 CREATE INDEX "orders_status_answer_due_at_index" ON "orders" USING btree ("status","answer_due_at");--> statement-breakpoint
 CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "refunds_payment_id_index" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "users_search_text_index" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "venues_earth_point_index" ON "venues" USING gist ("earth_point");--> statement-breakpoint
 CREATE INDEX "venues_staff_ids_index" ON "venues" USING gin ("staff_ids");--> statement-breakpoint
 CREATE INDEX "wallet_transactions_user_id_id_index" ON "wallet_transactions" USING btree ("user_id","id");--> statement-breakpoint

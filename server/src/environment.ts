@@ -10,6 +10,7 @@ const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
   PUBLIC_URL: originSchema,
   SIGNING_SECRET: z.string().min(32),
+  MEDIA_DIRECTORY: z.string(),
   GOOGLE_CLIENT_IDS: listSchema.pipe(z.array(z.string()).min(1)),
   ADMIN_EMAILS: listSchema.pipe(z.array(z.email().toLowerCase())).default([]),
   HOST: z.string().default('127.0.0.1'),

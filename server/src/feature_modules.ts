@@ -4,6 +4,8 @@ import { checkoutModule } from './modules/checkout/checkout_module.ts';
 import { courierModule } from './modules/couriers/courier_module.ts';
 import { discoveryModule } from './modules/discovery/discovery_module.ts';
 import type { FeatureModule } from './modules/feature_module.ts';
+import { friendModule } from './modules/friends/friend_module.ts';
+import { createMediaModule } from './modules/media/media_module.ts';
 import { menuModule } from './modules/menus/menu_module.ts';
 import { notificationModule } from './modules/notifications/notification_module.ts';
 import { orderModule } from './modules/orders/order_module.ts';
@@ -13,12 +15,13 @@ import { userModule } from './modules/users/user_module.ts';
 import { venueModule } from './modules/venues/venue_module.ts';
 import { walletModule } from './modules/wallet/wallet_module.ts';
 
-export const featureModules: FeatureModule[] = [
+const domainModules: FeatureModule[] = [
   addressModule,
   authModule,
   checkoutModule,
   courierModule,
   discoveryModule,
+  friendModule,
   menuModule,
   notificationModule,
   orderModule,
@@ -28,6 +31,8 @@ export const featureModules: FeatureModule[] = [
   venueModule,
   walletModule,
 ];
+
+export const featureModules = [...domainModules, createMediaModule(domainModules)];
 
 export const routes = featureModules.flatMap((feature) => feature.routes ?? []);
 export const jobs = featureModules.flatMap((feature) => feature.jobs ?? []);

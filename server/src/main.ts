@@ -12,6 +12,7 @@ import { scheduleJobs } from './jobs/job_scheduler.ts';
 import { ExpoPushSender } from './modules/notifications/expo_push_sender.ts';
 import { systemClock } from './providers/clock.ts';
 import { createGoogleVerifier, GOOGLE_KEY_SET_URL } from './providers/google_verifier.ts';
+import { createDiskMediaStorage } from './providers/media_storage.ts';
 import { createPostgresEventBus } from './realtime/postgres_event_bus.ts';
 
 async function runServer(): Promise<void> {
@@ -29,6 +30,7 @@ async function runServer(): Promise<void> {
     logger,
     eventBus: await createPostgresEventBus(pool, logger),
     googleVerifier: createGoogleVerifier(environment.GOOGLE_CLIENT_IDS, GOOGLE_KEY_SET_URL),
+    mediaStorage: createDiskMediaStorage(environment.MEDIA_DIRECTORY),
     pushSender: new ExpoPushSender(expo, { database, clock: systemClock, logger }),
   };
 

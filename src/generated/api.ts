@@ -8,12 +8,14 @@ export const addTagTypes = [
   "couriers",
   "discovery",
   "venues",
+  "friends",
   "menus",
   "notifications",
   "staff",
   "system",
   "users",
   "wallet",
+  "media",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -219,6 +221,98 @@ const injectedRtkApi = api
       listAreas: build.query<ListAreasApiResponse, ListAreasApiArg>({
         query: () => ({ url: `/areas` }),
         providesTags: ["discovery"],
+      }),
+      listFriends: build.query<ListFriendsApiResponse, ListFriendsApiArg>({
+        query: (queryArg) => ({
+          url: `/friends`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ["friends"],
+      }),
+      removeFriend: build.mutation<RemoveFriendApiResponse, RemoveFriendApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/friends/${encodeURIComponent(String(queryArg.userId))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["friends"],
+        },
+      ),
+      listFriendRequests: build.query<
+        ListFriendRequestsApiResponse,
+        ListFriendRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/friend-requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            direction: queryArg.direction,
+          },
+        }),
+        providesTags: ["friends"],
+      }),
+      sendFriendRequest: build.mutation<
+        SendFriendRequestApiResponse,
+        SendFriendRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/friend-requests`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["friends"],
+      }),
+      acceptFriendRequest: build.mutation<
+        AcceptFriendRequestApiResponse,
+        AcceptFriendRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/friend-requests/${encodeURIComponent(String(queryArg.userId))}/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: ["friends"],
+      }),
+      deleteFriendRequest: build.mutation<
+        DeleteFriendRequestApiResponse,
+        DeleteFriendRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/friend-requests/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["friends"],
+      }),
+      listBlockedUsers: build.query<
+        ListBlockedUsersApiResponse,
+        ListBlockedUsersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/blocks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["friends"],
+      }),
+      blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["friends"],
+      }),
+      unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["friends"],
       }),
       getMenu: build.query<GetMenuApiResponse, GetMenuApiArg>({
         query: (queryArg) => ({
@@ -443,6 +537,38 @@ const injectedRtkApi = api
           invalidatesTags: ["wallet"],
         },
       ),
+      uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            purpose: queryArg.purpose,
+          },
+        }),
+        invalidatesTags: ["media"],
+      }),
+      uploadPoster: build.mutation<UploadPosterApiResponse, UploadPosterApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/media/${encodeURIComponent(String(queryArg.id))}/poster`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["media"],
+        },
+      ),
+      getMediaFile: build.query<GetMediaFileApiResponse, GetMediaFileApiArg>({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.id))}/${encodeURIComponent(String(queryArg.variant))}`,
+          params: {
+            viewer: queryArg.viewer,
+            expires: queryArg.expires,
+            signature: queryArg.signature,
+          },
+        }),
+        providesTags: ["media"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -659,6 +785,59 @@ export type ListAreasApiResponse = /** status 200 Success */ {
   nextCursor: string | null;
 };
 export type ListAreasApiArg = void;
+export type ListFriendsApiResponse = /** status 200 Success */ {
+  items: UserSummary[];
+  nextCursor: string | null;
+};
+export type ListFriendsApiArg = {
+  cursor?: string;
+  limit?: number;
+  query?: string;
+};
+export type RemoveFriendApiResponse = unknown;
+export type RemoveFriendApiArg = {
+  userId: string;
+};
+export type ListFriendRequestsApiResponse = /** status 200 Success */ {
+  items: UserSummary[];
+  nextCursor: string | null;
+};
+export type ListFriendRequestsApiArg = {
+  cursor?: string;
+  limit?: number;
+  direction?: "incoming" | "outgoing";
+};
+export type SendFriendRequestApiResponse = /** status 201 Success */ Friendship;
+export type SendFriendRequestApiArg = {
+  body: {
+    userId: string;
+  };
+};
+export type AcceptFriendRequestApiResponse =
+  /** status 200 Success */ Friendship;
+export type AcceptFriendRequestApiArg = {
+  userId: string;
+};
+export type DeleteFriendRequestApiResponse = unknown;
+export type DeleteFriendRequestApiArg = {
+  userId: string;
+};
+export type ListBlockedUsersApiResponse = /** status 200 Success */ {
+  items: UserSummary[];
+  nextCursor: string | null;
+};
+export type ListBlockedUsersApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+  userId: string;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+  userId: string;
+};
 export type GetMenuApiResponse = /** status 200 Success */ {
   items: MenuItem[];
 };
@@ -799,6 +978,7 @@ export type UpdateAccountApiArg = {
     /** The region of a `phone` without a `+` prefix */
     phoneRegion?: string;
     bio?: string | null;
+    avatarMediaId?: string | null;
     mapVisible?: boolean;
   };
 };
@@ -877,6 +1057,28 @@ export type AdjustWalletApiArg = {
     reason: string;
   };
 };
+export type UploadMediaApiResponse = /** status 201 Success */ Media;
+export type UploadMediaApiArg = {
+  purpose?: MediaPurpose;
+  body: {
+    file: Blob;
+  };
+};
+export type UploadPosterApiResponse = /** status 200 Success */ Media;
+export type UploadPosterApiArg = {
+  id: string;
+  body: {
+    file: Blob;
+  };
+};
+export type GetMediaFileApiResponse = unknown;
+export type GetMediaFileApiArg = {
+  id: string;
+  variant: "full" | "thumbnail";
+  viewer?: string;
+  expires?: string;
+  signature?: string;
+};
 export type ErrorCode =
   | "validation_failed"
   | "unauthenticated"
@@ -892,6 +1094,12 @@ export type ErrorCode =
   | "username_taken"
   | "invalid_phone"
   | "address_limit_reached"
+  | "file_too_large"
+  | "photo_too_large"
+  | "video_too_long"
+  | "file_type_unsupported"
+  | "range_not_satisfiable"
+  | "file_damaged"
   | "venue_closed"
   | "item_unavailable"
   | "option_unavailable"
@@ -943,6 +1151,10 @@ export type ServerEvent =
         code: ErrorCode;
         detail: string;
       };
+    }
+  | {
+      type: "friends.changed";
+      data: {};
     }
   | {
       type: "notification";
@@ -1018,6 +1230,7 @@ export type User = {
   name: string;
   username: string;
   phone: string | null;
+  avatarUrl: string | null;
   bio: string | null;
   roles: Role[];
   level: Level;
@@ -1317,6 +1530,18 @@ export type Area = {
   lng: number;
   venueCount: number;
 };
+export type UserSummary = {
+  id: string;
+  name: string;
+  username: string;
+  avatarUrl: string | null;
+};
+export type Friendship = {
+  userA: string;
+  userB: string;
+  status: "pending" | "accepted";
+  requestedBy: string;
+};
 export type MenuOption = {
   id: string;
   name: string;
@@ -1397,6 +1622,21 @@ export type WalletTransaction = {
   reason: string | null;
   createdAt: string;
 };
+export type MediaType = "photo" | "video";
+export type Media = {
+  id: string;
+  /** Absolute, signed for the caller, and valid for at least an hour */
+  url: string;
+  /** A list-size photo, or a video's poster frame */
+  thumbnailUrl: string | null;
+  mediaType: MediaType;
+  width: number;
+  height: number;
+  durationSeconds: number | null;
+  thumbhash: string | null;
+};
+export type MediaPurpose =
+  "story" | "gallery" | "avatar" | "chat" | "student_card" | "menu" | "venue";
 export const {
   useOpenSocketQuery,
   useListAddressesQuery,
@@ -1419,6 +1659,15 @@ export const {
   useSearchDishesQuery,
   useListCuisinesQuery,
   useListAreasQuery,
+  useListFriendsQuery,
+  useRemoveFriendMutation,
+  useListFriendRequestsQuery,
+  useSendFriendRequestMutation,
+  useAcceptFriendRequestMutation,
+  useDeleteFriendRequestMutation,
+  useListBlockedUsersQuery,
+  useBlockUserMutation,
+  useUnblockUserMutation,
   useGetMenuQuery,
   useCreateMenuItemMutation,
   useUpdateMenuItemMutation,
@@ -1445,4 +1694,7 @@ export const {
   useGetWalletQuery,
   useListWalletTransactionsQuery,
   useAdjustWalletMutation,
+  useUploadMediaMutation,
+  useUploadPosterMutation,
+  useGetMediaFileQuery,
 } = injectedRtkApi;

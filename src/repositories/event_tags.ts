@@ -7,5 +7,6 @@ export type CacheTag = (typeof addTagTypes)[number];
 export const STALE_TAGS_BY_EVENT: Partial<Record<ServerEvent['type'], CacheTag[]>> = {
   'account.changed': ['users', 'wallet'],
   'courier.jobs': ['couriers'],
+  'friends.changed': ['friends'],
   'order.status': ['orders', 'couriers', 'staff', 'wallet'],
 };

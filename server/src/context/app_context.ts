@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Database } from '../db/database.ts';
 import type { Clock } from '../providers/clock.ts';
 import type { GoogleVerifier } from '../providers/google_verifier.ts';
+import type { MediaStorage } from '../providers/media_storage.ts';
 import type { PushSender } from '../providers/push_sender.ts';
 import type { EventBus } from '../realtime/event_bus.ts';
 import type { AppConfig } from './app_config.ts';
@@ -14,5 +15,6 @@ export interface AppContext {
   logger: Logger;
   eventBus: EventBus;
   googleVerifier: GoogleVerifier;
+  mediaStorage: MediaStorage;
   pushSender: PushSender;
 }

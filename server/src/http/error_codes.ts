@@ -18,6 +18,14 @@ export const STATUS_BY_ERROR_CODE = {
   invalid_phone: 422,
   address_limit_reached: 422,
 
+  // Media
+  file_too_large: 413,
+  photo_too_large: 413,
+  video_too_long: 413,
+  file_type_unsupported: 415,
+  range_not_satisfiable: 416,
+  file_damaged: 422,
+
   // Checkout
   venue_closed: 409,
   item_unavailable: 409,

@@ -25,6 +25,14 @@ const MESSAGE_BY_CODE: Record<AppErrorCode, string | MessageBuilder> = {
   invalid_phone: 'Enter a full phone number. Start with + for another country.',
   address_limit_reached: 'Your address book is full. Remove one to add another.',
 
+  // Media
+  file_too_large: ({ maxMegabytes }) => `That file is too large. Choose one of up to ${maxMegabytes} MB.`,
+  photo_too_large: ({ maxMegapixels }) => `That photo is too large. Choose one of up to ${maxMegapixels} megapixels.`,
+  video_too_long: ({ maxSeconds }) => `That video is too long. Choose one of up to ${maxSeconds} seconds.`,
+  file_type_unsupported: "We can't use that kind of file here. Choose another.",
+  range_not_satisfiable: "That file couldn't be loaded.",
+  file_damaged: "That file is damaged and can't be opened. Choose another.",
+
   // Checkout
   venue_closed: "This place isn't taking orders right now. You can schedule for later.",
   item_unavailable: ({ itemName = 'An item in your cart' }) => `${itemName} is sold out. Remove it to carry on.`,

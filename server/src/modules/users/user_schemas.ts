@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ROLES } from '../../context/caller.ts';
-import { createTextSchema } from '../../http/common_schemas.ts';
+import { createTextSchema, idSchema } from '../../http/common_schemas.ts';
 import { LEVELS } from '../loyalty/loyalty_rules.ts';
 import { STUDENT_STATUSES } from './user_tables.ts';
 
@@ -16,6 +16,7 @@ export const userSchema = z
     name: z.string(),
     username: z.string(),
     phone: z.string().nullable(),
+    avatarUrl: z.string().nullable(),
     bio: z.string().nullable(),
     roles: z.array(roleSchema),
     level: levelSchema,
@@ -43,6 +44,7 @@ export const userChangesSchema = z.object({
   phone: createTextSchema(40).optional(),
   phoneRegion: z.string().max(3).toUpperCase().optional().describe('The region of a `phone` without a `+` prefix'),
   bio: createTextSchema(300).nullable().optional(),
+  avatarMediaId: idSchema.nullable().optional(),
   mapVisible: z.boolean().optional(),
 });
 export type UserChanges = z.infer<typeof userChangesSchema>;

@@ -1,5 +1,5 @@
-import { sql } from 'drizzle-orm';
-import { boolean, check, date, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql, type SQL } from 'drizzle-orm';
+import { boolean, check, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { ROLES } from '../../context/caller.ts';
 import { createId, defineInstantColumn, defineMoneyColumn } from '../../db/columns.ts';
 import { LEVELS } from '../loyalty/loyalty_rules.ts';
@@ -17,6 +17,7 @@ export const users = pgTable(
     /** E.164. Null until onboarding is finished. */
     phone: text(),
     bio: text(),
+    avatarMediaId: uuid(),
     roles: text({ enum: ROLES }).array().notNull().default([]),
     level: text({ enum: LEVELS }).notNull().default('silver'),
     completedOrders: integer().notNull().default(0),
@@ -27,9 +28,15 @@ export const users = pgTable(
     studentExpiry: date(),
     mapVisible: boolean().notNull().default(false),
     suspendedAt: defineInstantColumn(),
+    /** A deleted account keeps its row, without personal data, for its orders and ledger. */
+    deletedAt: defineInstantColumn(),
     createdAt: defineInstantColumn().notNull(),
+    searchText: text().generatedAlwaysAs((): SQL => sql`to_search_text(array[${users.name}, ${users.username}])`),
   },
-  (table) => [check('users_wallet_balance_not_negative', sql`${table.walletBalance} >= 0`)],
+  (table) => [
+    index().using('gin', table.searchText.op('gin_trgm_ops')),
+    check('users_wallet_balance_not_negative', sql`${table.walletBalance} >= 0`),
+  ],
 );
 
 export type UserRow = typeof users.$inferSelect;

@@ -3,11 +3,13 @@ import { instantSchema } from '../src/http/common_schemas.ts';
 import { createPageSchema, toSinglePage } from '../src/http/pagination.ts';
 import { defineRoute, type Route } from '../src/http/route.ts';
 import { advanceClockAndRunJobs, type DevContext } from './dev_context.ts';
+import { createFakePayPalRoutes } from './fakes/paypal/fake_paypal_routes.ts';
 
 const MAX_ADVANCE_SECONDS = 20 * 365 * 24 * 3600;
 
 export function createDevRoutes(context: DevContext): Route[] {
   return [
+    ...createFakePayPalRoutes(context.fakePayPal),
     defineRoute({
       method: 'get',
       path: '/dev/pushes',

@@ -13,6 +13,7 @@ import { createDevRoutes } from './dev_routes.ts';
 import { FakeClock } from './fakes/fake_clock.ts';
 import { FAKE_ADMIN_EMAIL, fakeGoogleVerifier } from './fakes/fake_google_verifier.ts';
 import { createMemoryEventBus } from './fakes/memory_event_bus.ts';
+import { connectToFakePayPal, startFakePayPal } from './fakes/paypal/fake_paypal.ts';
 import { RecordingPushSender } from './fakes/recording_push_sender.ts';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
@@ -29,6 +30,8 @@ export interface DevServerOptions {
   eventBus?: 'memory' | 'postgres';
   logger?: Logger;
   config?: Partial<AppConfig>;
+  /** Replaces the server's own fakes. */
+  providers?: Pick<DevContext, 'payPalClient'>;
   webDirectory?: string;
   /** Runs before the server listens, so that no client sees half of the data. */
   prepareData?: (context: DevContext) => Promise<void>;
@@ -58,8 +61,10 @@ function createDevConfig(publicHost: string): AppConfig {
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const { port = 0, host = LOOPBACK_ADDRESS, publicHost = host, logger = createLogger('error') } = options;
   const pool = createPool(options.databaseUrl, logger);
+  const config = { ...createDevConfig(publicHost), ...options.config };
+  const fakePayPal = await startFakePayPal(host, publicHost);
   const context: DevContext = {
-    config: { ...createDevConfig(publicHost), ...options.config },
+    config,
     database: createDatabase(pool),
     clock: new FakeClock(options.baseClock ?? systemClock),
     logger,
@@ -67,6 +72,9 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     googleVerifier: fakeGoogleVerifier,
     mediaStorage: createDiskMediaStorage(getMediaDirectory(options.databaseUrl)),
     pushSender: new RecordingPushSender(),
+    fakePayPal,
+    payPalClient: connectToFakePayPal(fakePayPal.url, config.currencyCode),
+    ...options.providers,
   };
 
   await options.prepareData?.(context);
@@ -84,6 +92,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     context,
     async close() {
       await app.close();
+      await fakePayPal.close();
       await context.eventBus.close();
       await pool.end();
     },

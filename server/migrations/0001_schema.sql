@@ -133,6 +133,7 @@ CREATE TABLE "orders" (
 	"subtotal" bigint NOT NULL,
 	"delivery_fee" bigint NOT NULL,
 	"discount" bigint NOT NULL,
+	"promo_code" text,
 	"total" bigint NOT NULL,
 	"wallet_used" bigint NOT NULL,
 	"cashback_amount" bigint NOT NULL,
@@ -157,13 +158,25 @@ CREATE TABLE "orders" (
 CREATE TABLE "payments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"order_id" uuid NOT NULL,
+	"order_id" uuid,
+	"order_request" jsonb,
 	"method" text NOT NULL,
+	"status" text DEFAULT 'paid' NOT NULL,
+	"failure" jsonb,
 	"wallet_amount" bigint NOT NULL,
 	"charge_amount" bigint NOT NULL,
 	"is_charge_collected" boolean DEFAULT false NOT NULL,
+	"refunded_wallet_amount" bigint DEFAULT 0 NOT NULL,
+	"refunded_charge_amount" bigint DEFAULT 0 NOT NULL,
+	"paypal_order_id" text,
+	"approval_url" text,
+	"capture_id" text,
+	"deadline_at" timestamp (3) with time zone,
+	"next_check_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "payments_amounts_not_negative" CHECK ("payments"."wallet_amount" >= 0 and "payments"."charge_amount" >= 0)
+	CONSTRAINT "payments_wallet_refund_range" CHECK ("payments"."refunded_wallet_amount" between 0 and "payments"."wallet_amount"),
+	CONSTRAINT "payments_charge_refund_range" CHECK ("payments"."refunded_charge_amount" between 0 and "payments"."charge_amount"),
+	CONSTRAINT "payments_paid_has_order" CHECK ("payments"."status" <> 'paid' or "payments"."order_id" is not null)
 );
 --> statement-breakpoint
 CREATE TABLE "refunds" (
@@ -172,8 +185,52 @@ CREATE TABLE "refunds" (
 	"amount" bigint NOT NULL,
 	"destination" text NOT NULL,
 	"status" text NOT NULL,
+	"reason" text,
+	"actor_id" uuid,
+	"settled_by_id" uuid,
+	"request_id" uuid,
+	"paypal_refund_id" text,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"last_failure" text,
+	"next_attempt_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "refunds_amount_positive" CHECK ("refunds"."amount" > 0)
+	CONSTRAINT "refunds_amount_positive" CHECK ("refunds"."amount" > 0),
+	CONSTRAINT "refunds_pending_is_retried" CHECK (("refunds"."status" = 'pending') = ("refunds"."next_attempt_at" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "promotion_redemptions" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"promotion_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "promotions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"code" text NOT NULL,
+	"title" text NOT NULL,
+	"discount_pct" integer,
+	"discount_amount" bigint,
+	"max_discount" bigint,
+	"min_subtotal" bigint DEFAULT 0 NOT NULL,
+	"min_level" text DEFAULT 'silver' NOT NULL,
+	"student_only" boolean DEFAULT false NOT NULL,
+	"venue_id" uuid,
+	"starts_at" timestamp (3) with time zone,
+	"ends_at" timestamp (3) with time zone,
+	"max_redemptions" integer,
+	"max_redemptions_per_user" integer,
+	"redemption_count" integer DEFAULT 0 NOT NULL,
+	"is_active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "promotions_code_unique" UNIQUE("code"),
+	CONSTRAINT "promotions_one_discount" CHECK (num_nonnulls("promotions"."discount_pct", "promotions"."discount_amount") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "referrals" (
+	"invitee_id" uuid PRIMARY KEY NOT NULL,
+	"referrer_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"status" text NOT NULL,
+	"invitee_subject_hash" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -189,6 +246,7 @@ CREATE TABLE "users" (
 	"completed_orders" integer DEFAULT 0 NOT NULL,
 	"wallet_balance" bigint DEFAULT 0 NOT NULL,
 	"referral_code" text NOT NULL,
+	"referred_by" uuid,
 	"student_status" text DEFAULT 'none' NOT NULL,
 	"student_expiry" date,
 	"map_visible" boolean DEFAULT false NOT NULL,
@@ -277,6 +335,15 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_courier_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_settled_by_id_users_id_fk" FOREIGN KEY ("settled_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promotion_redemptions" ADD CONSTRAINT "promotion_redemptions_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promotion_redemptions" ADD CONSTRAINT "promotion_redemptions_promotion_id_promotions_id_fk" FOREIGN KEY ("promotion_id") REFERENCES "public"."promotions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promotion_redemptions" ADD CONSTRAINT "promotion_redemptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promotions" ADD CONSTRAINT "promotions_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_referred_by_users_id_fk" FOREIGN KEY ("referred_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorite_venues" ADD CONSTRAINT "favorite_venues_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorite_venues" ADD CONSTRAINT "favorite_venues_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallet_transactions" ADD CONSTRAINT "wallet_transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -302,7 +369,13 @@ CREATE INDEX "orders_venue_id_status_index" ON "orders" USING btree ("venue_id",
 CREATE INDEX "orders_courier_id_status_index" ON "orders" USING btree ("courier_id","status");--> statement-breakpoint
 CREATE INDEX "orders_status_answer_due_at_index" ON "orders" USING btree ("status","answer_due_at");--> statement-breakpoint
 CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "payments_next_check_at_index" ON "payments" USING btree ("next_check_at") WHERE "payments"."next_check_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_open_per_user" ON "payments" USING btree ("user_id") WHERE "payments"."status" in ('awaiting_approval', 'capturing');--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_per_capture" ON "payments" USING btree ("capture_id") WHERE "payments"."capture_id" is not null;--> statement-breakpoint
 CREATE INDEX "refunds_payment_id_index" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "refunds_next_attempt_at_index" ON "refunds" USING btree ("next_attempt_at") WHERE "refunds"."next_attempt_at" is not null;--> statement-breakpoint
+CREATE INDEX "promotion_redemptions_user_id_promotion_id_index" ON "promotion_redemptions" USING btree ("user_id","promotion_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "referrals_one_reward_per_subject" ON "referrals" USING btree ("invitee_subject_hash") WHERE "referrals"."status" = 'rewarded';--> statement-breakpoint
 CREATE INDEX "users_search_text_index" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "venues_earth_point_index" ON "venues" USING gist ("earth_point");--> statement-breakpoint
 CREATE INDEX "venues_staff_ids_index" ON "venues" USING gin ("staff_ids");--> statement-breakpoint

@@ -2,6 +2,8 @@ import { getCountries } from 'libphonenumber-js';
 import { z } from 'zod';
 import type { AppConfig } from './context/app_config.ts';
 import { timeZoneSchema } from './http/common_schemas.ts';
+import { getMinorUnitDigits } from './modules/system/currency.ts';
+import { PAYPAL_API_URLS, type PayPalSettings } from './providers/paypal/paypal_client.ts';
 
 const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 const originSchema = z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin);
@@ -22,6 +24,9 @@ const environmentSchema = z.object({
   TIME_ZONE: timeZoneSchema.default('UTC'),
   DEFAULT_PHONE_REGION: z.enum(getCountries(), 'Expected an ISO 3166-1 alpha-2 code').default('US'),
   EXPO_ACCESS_TOKEN: z.string().optional(),
+  PAYPAL_CLIENT_ID: z.string().optional(),
+  PAYPAL_CLIENT_SECRET: z.string().optional(),
+  PAYPAL_ENVIRONMENT: z.enum(['live', 'sandbox']).default('live'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -37,6 +42,17 @@ export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
 
   const problems = parsed.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
   throw new Error(`Invalid configuration. ${problems.join('; ')}`);
+}
+
+/** Undefined when neither PayPal credential is set. */
+export function toPayPalSettings(environment: Environment): PayPalSettings | undefined {
+  const { PAYPAL_CLIENT_ID: clientId, PAYPAL_CLIENT_SECRET: clientSecret, CURRENCY_CODE: currencyCode } = environment;
+  if (!clientId && !clientSecret) return undefined;
+  if (!clientId || !clientSecret) {
+    throw new Error('Invalid configuration. PAYPAL_CLIENT_ID and PAYPAL_CLIENT_SECRET must be set together');
+  }
+  const apiUrl = PAYPAL_API_URLS[environment.PAYPAL_ENVIRONMENT];
+  return { apiUrl, clientId, clientSecret, currencyCode, minorUnitDigits: getMinorUnitDigits(currencyCode) };
 }
 
 export function toAppConfig(environment: Environment): AppConfig {

@@ -9,6 +9,9 @@ import { createMediaModule } from './modules/media/media_module.ts';
 import { menuModule } from './modules/menus/menu_module.ts';
 import { notificationModule } from './modules/notifications/notification_module.ts';
 import { orderModule } from './modules/orders/order_module.ts';
+import { promotionModule } from './modules/promotions/promotion_module.ts';
+import { referralModule } from './modules/referrals/referral_module.ts';
+import { refundModule } from './modules/refunds/refund_module.ts';
 import { staffModule } from './modules/staff/staff_module.ts';
 import { systemModule } from './modules/system/system_module.ts';
 import { userModule } from './modules/users/user_module.ts';
@@ -25,6 +28,9 @@ const domainModules: FeatureModule[] = [
   menuModule,
   notificationModule,
   orderModule,
+  promotionModule,
+  referralModule,
+  refundModule,
   staffModule,
   systemModule,
   userModule,

@@ -4,7 +4,7 @@ import { createApp } from './app.ts';
 import type { AppContext } from './context/app_context.ts';
 import { createDatabase, createPool } from './db/database.ts';
 import { migrateDatabase } from './db/migrations.ts';
-import { parseEnvironment, toAppConfig } from './environment.ts';
+import { parseEnvironment, toAppConfig, toPayPalSettings } from './environment.ts';
 import { jobs } from './feature_modules.ts';
 import { createLogger } from './http/logging.ts';
 import { createRateLimiter } from './http/rate_limits.ts';
@@ -13,10 +13,12 @@ import { ExpoPushSender } from './modules/notifications/expo_push_sender.ts';
 import { systemClock } from './providers/clock.ts';
 import { createGoogleVerifier, GOOGLE_KEY_SET_URL } from './providers/google_verifier.ts';
 import { createDiskMediaStorage } from './providers/media_storage.ts';
+import { createPayPalClient } from './providers/paypal/paypal_client.ts';
 import { createPostgresEventBus } from './realtime/postgres_event_bus.ts';
 
 async function runServer(): Promise<void> {
   const environment = parseEnvironment(process.env);
+  const payPalSettings = toPayPalSettings(environment);
   const logger = createLogger(environment.LOG_LEVEL);
   await migrateDatabase(environment.DATABASE_URL);
 
@@ -31,6 +33,7 @@ async function runServer(): Promise<void> {
     eventBus: await createPostgresEventBus(pool, logger),
     googleVerifier: createGoogleVerifier(environment.GOOGLE_CLIENT_IDS, GOOGLE_KEY_SET_URL),
     mediaStorage: createDiskMediaStorage(environment.MEDIA_DIRECTORY),
+    payPalClient: payPalSettings && createPayPalClient(payPalSettings),
     pushSender: new ExpoPushSender(expo, { database, clock: systemClock, logger }),
   };
 

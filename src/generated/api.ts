@@ -11,6 +11,9 @@ export const addTagTypes = [
   "friends",
   "menus",
   "notifications",
+  "promotions",
+  "referrals",
+  "refunds",
   "staff",
   "system",
   "users",
@@ -121,6 +124,48 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["orders"],
+      }),
+      confirmPayment: build.query<
+        ConfirmPaymentApiResponse,
+        ConfirmPaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments/${encodeURIComponent(String(queryArg.id))}/confirm`,
+          method: "POST",
+        }),
+        providesTags: ["checkout"],
+      }),
+      cancelPayment: build.mutation<
+        CancelPaymentApiResponse,
+        CancelPaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["checkout"],
+      }),
+      getCheckoutAttempt: build.query<
+        GetCheckoutAttemptApiResponse,
+        GetCheckoutAttemptApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/checkout-attempts/${encodeURIComponent(String(queryArg.idempotencyKey))}`,
+        }),
+        providesTags: ["checkout"],
+      }),
+      returnFromApproval: build.query<
+        ReturnFromApprovalApiResponse,
+        ReturnFromApprovalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments/${encodeURIComponent(String(queryArg.id))}/return`,
+          params: {
+            returnTo: queryArg.returnTo,
+            isCancelled: queryArg.isCancelled,
+          },
+        }),
+        providesTags: ["checkout"],
       }),
       setCourierStatus: build.mutation<
         SetCourierStatusApiResponse,
@@ -436,6 +481,110 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["orders"],
       }),
+      listPromotions: build.query<
+        ListPromotionsApiResponse,
+        ListPromotionsApiArg
+      >({
+        query: () => ({ url: `/promotions` }),
+        providesTags: ["promotions"],
+      }),
+      createPromotion: build.mutation<
+        CreatePromotionApiResponse,
+        CreatePromotionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/promotions`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["promotions"],
+      }),
+      listNextLevelPromotions: build.query<
+        ListNextLevelPromotionsApiResponse,
+        ListNextLevelPromotionsApiArg
+      >({
+        query: () => ({ url: `/promotions/next-level` }),
+        providesTags: ["promotions"],
+      }),
+      listAllPromotions: build.query<
+        ListAllPromotionsApiResponse,
+        ListAllPromotionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/promotions/all`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["promotions"],
+      }),
+      updatePromotion: build.mutation<
+        UpdatePromotionApiResponse,
+        UpdatePromotionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/promotions/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["promotions"],
+      }),
+      createReferral: build.mutation<
+        CreateReferralApiResponse,
+        CreateReferralApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/referrals`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["referrals"],
+      }),
+      listOrderPayments: build.query<
+        ListOrderPaymentsApiResponse,
+        ListOrderPaymentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/payments`,
+        }),
+        providesTags: ["refunds"],
+      }),
+      createRefund: build.mutation<CreateRefundApiResponse, CreateRefundApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orders/${encodeURIComponent(String(queryArg.id))}/refunds`,
+            method: "POST",
+            body: queryArg.body,
+            headers: {
+              "idempotency-key": queryArg["idempotency-key"],
+            },
+          }),
+          invalidatesTags: ["refunds"],
+        },
+      ),
+      listFailingRefunds: build.query<
+        ListFailingRefundsApiResponse,
+        ListFailingRefundsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/refunds/failing`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["refunds"],
+      }),
+      settleRefund: build.mutation<SettleRefundApiResponse, SettleRefundApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/refunds/${encodeURIComponent(String(queryArg.id))}/settle`,
+            method: "POST",
+          }),
+          invalidatesTags: ["refunds"],
+        },
+      ),
       listStaffVenues: build.query<
         ListStaffVenuesApiResponse,
         ListStaffVenuesApiArg
@@ -641,13 +790,16 @@ export type QuoteOrderApiArg = {
     }[];
     addressId?: string;
     scheduledFor?: string;
-    /** The most to take from the wallet; capped at the total */
+    promoCode?: string;
+    /** The most to take from the wallet; capped at what the caller owes */
     walletAmount?: number;
     kitchenNote?: string;
     courierNote?: string;
   };
 };
-export type CreateOrderApiResponse = /** status 201 Success */ CheckoutResult;
+export type CreateOrderApiResponse =
+  | /** status 201 Paid: `order` is set */ CheckoutResult
+  | /** status 202 Not paid: the payer approves at `payment.approvalUrl` */ CheckoutResult;
 export type CreateOrderApiArg = {
   /** A repeat with this key returns the first result */
   "idempotency-key"?: string;
@@ -661,11 +813,14 @@ export type CreateOrderApiArg = {
     }[];
     addressId?: string;
     scheduledFor?: string;
-    /** The most to take from the wallet; capped at the total */
+    promoCode?: string;
+    /** The most to take from the wallet; capped at what the caller owes */
     walletAmount?: number;
     kitchenNote?: string;
     courierNote?: string;
     paymentMethod: PaymentMethod;
+    /** Where PayPal's page leads back to; `browser` by default */
+    returnTo?: "app" | "browser";
     /** The total that the user saw; any other total refuses the order */
     expectedTotal: number;
   };
@@ -678,6 +833,26 @@ export type ListOrdersApiArg = {
   cursor?: string;
   limit?: number;
   isUnfinishedOnly?: boolean;
+};
+export type ConfirmPaymentApiResponse =
+  /** status 200 Success */ CheckoutResult;
+export type ConfirmPaymentApiArg = {
+  id: string;
+};
+export type CancelPaymentApiResponse = /** status 200 Success */ CheckoutResult;
+export type CancelPaymentApiArg = {
+  id: string;
+};
+export type GetCheckoutAttemptApiResponse =
+  /** status 200 Success */ CheckoutResult;
+export type GetCheckoutAttemptApiArg = {
+  idempotencyKey: string;
+};
+export type ReturnFromApprovalApiResponse = unknown;
+export type ReturnFromApprovalApiArg = {
+  id: string;
+  returnTo?: "app" | "browser";
+  isCancelled?: boolean;
 };
 export type SetCourierStatusApiResponse = /** status 200 Success */ {
   isOnDuty: boolean;
@@ -956,6 +1131,104 @@ export type RateOrderApiArg = {
     rating: number;
   };
 };
+export type ListPromotionsApiResponse = /** status 200 Success */ {
+  items: Promotion[];
+  nextCursor: string | null;
+};
+export type ListPromotionsApiArg = void;
+export type CreatePromotionApiResponse =
+  /** status 201 Success */ ManagedPromotion;
+export type CreatePromotionApiArg = {
+  body: {
+    code: string;
+    title: string;
+    /** Exactly one of `discountPct` and `discountAmount` is set */
+    discountPct?: number | null;
+    discountAmount?: number | null;
+    maxDiscount?: number | null;
+    minSubtotal?: number;
+    minLevel?: Level;
+    studentOnly?: boolean;
+    venueId?: string | null;
+    startsAt?: string | null;
+    endsAt?: string | null;
+    maxRedemptions?: number | null;
+    maxRedemptionsPerUser?: number | null;
+    isActive?: boolean;
+  };
+};
+export type ListNextLevelPromotionsApiResponse = /** status 200 Success */ {
+  items: Promotion[];
+  nextCursor: string | null;
+};
+export type ListNextLevelPromotionsApiArg = void;
+export type ListAllPromotionsApiResponse = /** status 200 Success */ {
+  items: ManagedPromotion[];
+  nextCursor: string | null;
+};
+export type ListAllPromotionsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type UpdatePromotionApiResponse =
+  /** status 200 Success */ ManagedPromotion;
+export type UpdatePromotionApiArg = {
+  id: string;
+  body: {
+    code?: string;
+    title?: string;
+    /** Exactly one of `discountPct` and `discountAmount` is set */
+    discountPct?: number | null;
+    discountAmount?: number | null;
+    maxDiscount?: number | null;
+    minSubtotal?: number;
+    minLevel?: Level;
+    studentOnly?: boolean;
+    venueId?: string | null;
+    startsAt?: string | null;
+    endsAt?: string | null;
+    maxRedemptions?: number | null;
+    maxRedemptionsPerUser?: number | null;
+    isActive?: boolean;
+  };
+};
+export type CreateReferralApiResponse = /** status 201 Success */ Referral;
+export type CreateReferralApiArg = {
+  body: {
+    referralCode: string;
+  };
+};
+export type ListOrderPaymentsApiResponse = /** status 200 Success */ {
+  items: OrderPayment[];
+  nextCursor: string | null;
+};
+export type ListOrderPaymentsApiArg = {
+  id: string;
+};
+export type CreateRefundApiResponse = /** status 201 Success */ OrderDetail;
+export type CreateRefundApiArg = {
+  id: string;
+  /** A repeat with this key returns the first result */
+  "idempotency-key"?: string;
+  body: {
+    amount: number;
+    reason: string;
+    /** Required when several people have paid */
+    paymentId?: string;
+  };
+};
+export type ListFailingRefundsApiResponse = /** status 200 Success */ {
+  items: FailingRefund[];
+  nextCursor: string | null;
+};
+export type ListFailingRefundsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type SettleRefundApiResponse = unknown;
+export type SettleRefundApiArg = {
+  id: string;
+};
 export type ListStaffVenuesApiResponse = /** status 200 Success */ {
   items: StaffVenue[];
   nextCursor: string | null;
@@ -1111,12 +1384,45 @@ export type ErrorCode =
   | "schedule_too_soon"
   | "schedule_too_far"
   | "schedule_outside_hours"
+  | "payment_declined"
   | "insufficient_balance"
+  | "payment_in_progress"
+  | "payment_timed_out"
+  | "refund_exceeds_payment"
+  | "refund_not_settleable"
+  | "promotion_code_taken"
+  | "promotion_exhausted"
+  | "promotion_already_used"
+  | "promotion_unknown"
+  | "promotion_ended"
+  | "promotion_not_started"
+  | "promotion_level_required"
+  | "promotion_student_only"
+  | "promotion_other_venue"
+  | "promotion_below_minimum"
+  | "referral_closed"
+  | "referral_code_unknown"
+  | "referral_own_code"
+  | "share_closed"
+  | "split_cash_not_allowed"
+  | "split_participant_invalid"
+  | "group_order_changed"
+  | "group_order_closed"
+  | "group_order_locked"
+  | "group_order_full"
+  | "cart_limit_reached"
   | "invalid_transition"
   | "order_not_rateable"
   | "job_unavailable"
   | "job_limit_reached"
   | "courier_off_duty";
+export type PaymentStatus =
+  | "awaiting_approval"
+  | "capturing"
+  | "paid"
+  | "failed"
+  | "cancelled"
+  | "expired";
 export type NotificationKind =
   | "order"
   | "staff_order"
@@ -1150,6 +1456,13 @@ export type ServerEvent =
       data: {
         code: ErrorCode;
         detail: string;
+      };
+    }
+  | {
+      type: "payment.status";
+      data: {
+        paymentId: string;
+        status: PaymentStatus;
       };
     }
   | {
@@ -1189,6 +1502,12 @@ export type ServerEvent =
   | {
       type: "courier.jobs";
       data: {};
+    }
+  | {
+      type: "refund.changed";
+      data: {
+        paymentId: string;
+      };
     }
   | {
       type: "account.changed";
@@ -1237,6 +1556,7 @@ export type User = {
   completedOrders: number;
   walletBalance: number;
   referralCode: string;
+  referredBy: string | null;
   studentStatus: "none" | "pending" | "verified" | "rejected";
   studentExpiry: string | null;
   mapVisible: boolean;
@@ -1262,6 +1582,29 @@ export type Quote = {
   cashbackAmount: number;
 };
 export type OrderMode = "delivery" | "pickup";
+export type PaymentMethod = "card" | "paypal" | "cash" | "wallet";
+export type Payment = {
+  id: string;
+  userId: string;
+  orderId: string | null;
+  method: PaymentMethod;
+  status: PaymentStatus;
+  walletAmount: number;
+  chargeAmount: number;
+  /** On a payment that is not `paid`, the charge is being refunded */
+  isChargeCollected: boolean;
+  approvalUrl: string | null;
+  failure: {
+    code: ErrorCode;
+    detail: string;
+    /** Values for the message that a client shows, such as `itemName` */
+    parameters?: {
+      [key: string]: string | number;
+    };
+  } | null;
+  deadlineAt: string | null;
+  createdAt: string;
+};
 export type VenueType = "restaurant" | "grocery";
 export type OrderVenue = {
   id: string;
@@ -1283,7 +1626,6 @@ export type OrderAddress = {
   note: string | null;
   isApproximate: boolean;
 };
-export type PaymentMethod = "card" | "paypal" | "cash" | "wallet";
 export type TimelineEntry = {
   status: OrderStatus;
   reason: string | null;
@@ -1291,10 +1633,12 @@ export type TimelineEntry = {
 };
 export type Refund = {
   id: string;
+  paymentId: string;
   userId: string;
   amount: number;
   destination: "wallet" | "card" | "paypal";
   status: "pending" | "completed";
+  reason: string | null;
   createdAt: string;
 };
 export type OrderDetail = {
@@ -1316,6 +1660,7 @@ export type OrderDetail = {
   subtotal: number;
   deliveryFee: number;
   discount: number;
+  promoCode: string | null;
   walletUsed: number;
   total: number;
   /** What the customer pays in cash at the handover */
@@ -1340,7 +1685,8 @@ export type OrderDetail = {
   refunds: Refund[];
 };
 export type CheckoutResult = {
-  order: OrderDetail;
+  payment: Payment;
+  order?: OrderDetail;
 };
 export type Order = {
   id: string;
@@ -1361,6 +1707,7 @@ export type Order = {
   subtotal: number;
   deliveryFee: number;
   discount: number;
+  promoCode: string | null;
   walletUsed: number;
   total: number;
   /** What the customer pays in cash at the handover */
@@ -1401,6 +1748,7 @@ export type AssignedOrder = {
   subtotal: number;
   deliveryFee: number;
   discount: number;
+  promoCode: string | null;
   walletUsed: number;
   total: number;
   /** What the customer pays in cash at the handover */
@@ -1581,6 +1929,74 @@ export type UserNotification = {
 export type UnreadCount = {
   unreadCount: number;
 };
+export type Promotion = {
+  id: string;
+  code: string;
+  title: string;
+  discountPct: number | null;
+  discountAmount: number | null;
+  maxDiscount: number | null;
+  minSubtotal: number;
+  minLevel: Level;
+  studentOnly: boolean;
+  venueId: string | null;
+  venueName: string | null;
+  startsAt: string | null;
+  endsAt: string | null;
+};
+export type ManagedPromotion = {
+  id: string;
+  code: string;
+  title: string;
+  discountPct: number | null;
+  discountAmount: number | null;
+  maxDiscount: number | null;
+  minSubtotal: number;
+  minLevel: Level;
+  studentOnly: boolean;
+  venueId: string | null;
+  venueName: string | null;
+  startsAt: string | null;
+  endsAt: string | null;
+  maxRedemptions: number | null;
+  maxRedemptionsPerUser: number | null;
+  redemptionCount: number;
+  isActive: boolean;
+};
+export type Referral = {
+  code: string;
+  referrerId: string;
+  inviteeId: string;
+  status: "joined" | "rewarded";
+};
+export type OrderPayment = {
+  id: string;
+  userId: string;
+  method: PaymentMethod;
+  walletAmount: number;
+  chargeAmount: number;
+  createdAt: string;
+  payerName: string;
+  isChargeCollected: boolean;
+  refundableAmount: number;
+};
+export type FailingRefund = {
+  id: string;
+  paymentId: string;
+  userId: string;
+  amount: number;
+  destination: "wallet" | "card" | "paypal";
+  status: "pending" | "completed";
+  reason: string | null;
+  createdAt: string;
+  /** Null when the capture never funded an order */
+  orderId: string | null;
+  payerName: string;
+  failureCount: number;
+  lastFailure: string | null;
+  /** False while an attempt may still have paid the refund out */
+  canSettle: boolean;
+};
 export type StaffVenue = {
   id: string;
   name: string;
@@ -1597,6 +2013,7 @@ export type Config = {
   minorUnitDigits: number;
   timeZone: string;
   paymentMethods: PaymentMethod[];
+  referralReward: number;
   /** The server's time, for countdowns on a device whose clock is wrong */
   now: string;
 };
@@ -1607,6 +2024,7 @@ export type Wallet = {
   balance: number;
   completedOrders: number;
   referralCode: string;
+  canEnterReferralCode: boolean;
   nextLevel: {
     level: Level;
     minCompletedOrders: number;
@@ -1649,6 +2067,10 @@ export const {
   useQuoteOrderQuery,
   useCreateOrderMutation,
   useListOrdersQuery,
+  useConfirmPaymentQuery,
+  useCancelPaymentMutation,
+  useGetCheckoutAttemptQuery,
+  useReturnFromApprovalQuery,
   useSetCourierStatusMutation,
   useReportCourierPositionMutation,
   useGetCourierJobsQuery,
@@ -1681,6 +2103,16 @@ export const {
   useChangeOrderStatusMutation,
   useCancelOrderMutation,
   useRateOrderMutation,
+  useListPromotionsQuery,
+  useCreatePromotionMutation,
+  useListNextLevelPromotionsQuery,
+  useListAllPromotionsQuery,
+  useUpdatePromotionMutation,
+  useCreateReferralMutation,
+  useListOrderPaymentsQuery,
+  useCreateRefundMutation,
+  useListFailingRefundsQuery,
+  useSettleRefundMutation,
   useListStaffVenuesQuery,
   useGetHealthQuery,
   useGetConfigQuery,

@@ -5,8 +5,10 @@ export type CacheTag = (typeof addTagTypes)[number];
 
 /** The cached data that each realtime event makes stale. */
 export const STALE_TAGS_BY_EVENT: Partial<Record<ServerEvent['type'], CacheTag[]>> = {
-  'account.changed': ['users', 'wallet'],
+  'account.changed': ['users', 'promotions', 'wallet'],
   'courier.jobs': ['couriers'],
   'friends.changed': ['friends'],
-  'order.status': ['orders', 'couriers', 'staff', 'wallet'],
+  'payment.status': ['checkout'],
+  'refund.changed': ['orders', 'refunds'],
+  'order.status': ['orders', 'promotions', 'couriers', 'staff', 'wallet'],
 };

@@ -18,6 +18,7 @@ export function placeOrder(body: CreateOrderApiArg['body']): AppThunk<OrderDetai
       const { order } = await dispatch(
         api.endpoints.createOrder.initiate({ 'idempotency-key': idempotencyKey, body }),
       ).unwrap();
+      if (!order) throw new Error(`paymentMethod ${body.paymentMethod} needs an approval`);
       dispatch(api.util.upsertQueryEntries([{ endpointName: 'getOrder', arg: { id: order.id }, value: order }]));
       dispatch(api.util.invalidateTags(['orders', 'users', 'wallet']));
       dispatch(cartCleared());

@@ -3,6 +3,7 @@ import type { Database } from '../db/database.ts';
 import type { Clock } from '../providers/clock.ts';
 import type { GoogleVerifier } from '../providers/google_verifier.ts';
 import type { MediaStorage } from '../providers/media_storage.ts';
+import type { PayPalClient } from '../providers/paypal/paypal_client.ts';
 import type { PushSender } from '../providers/push_sender.ts';
 import type { EventBus } from '../realtime/event_bus.ts';
 import type { AppConfig } from './app_config.ts';
@@ -17,4 +18,6 @@ export interface AppContext {
   googleVerifier: GoogleVerifier;
   mediaStorage: MediaStorage;
   pushSender: PushSender;
+  /** Undefined without PayPal credentials. */
+  payPalClient: PayPalClient | undefined;
 }

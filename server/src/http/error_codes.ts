@@ -40,7 +40,37 @@ export const STATUS_BY_ERROR_CODE = {
   schedule_outside_hours: 422,
 
   // Payments
+  payment_declined: 402,
   insufficient_balance: 409,
+  payment_in_progress: 409,
+  payment_timed_out: 409,
+  refund_exceeds_payment: 409,
+  refund_not_settleable: 409,
+
+  // Promotions and referrals
+  promotion_code_taken: 409,
+  promotion_exhausted: 409,
+  promotion_already_used: 409,
+  promotion_unknown: 422,
+  promotion_ended: 422,
+  promotion_not_started: 422,
+  promotion_level_required: 422,
+  promotion_student_only: 422,
+  promotion_other_venue: 422,
+  promotion_below_minimum: 422,
+  referral_closed: 409,
+  referral_code_unknown: 422,
+  referral_own_code: 422,
+
+  // Split bills and group orders
+  share_closed: 409,
+  split_cash_not_allowed: 422,
+  split_participant_invalid: 422,
+  group_order_changed: 409,
+  group_order_closed: 409,
+  group_order_locked: 409,
+  group_order_full: 422,
+  cart_limit_reached: 422,
 
   // Orders and couriers
   invalid_transition: 409,

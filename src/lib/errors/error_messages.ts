@@ -49,6 +49,38 @@ const MESSAGE_BY_CODE: Record<AppErrorCode, string | MessageBuilder> = {
 
   // Payments
   insufficient_balance: "There isn't enough in the wallet for that.",
+  payment_declined: 'That payment was declined. Try another way to pay.',
+  payment_in_progress: "We're still confirming your last payment. Try again in a moment.",
+  payment_timed_out: "PayPal didn't confirm the payment in time.",
+  refund_exceeds_payment: ({ refundableAmount }, formatMoney) =>
+    `Only ${formatMoney(Number(refundableAmount))} of this payment is left to refund.`,
+  refund_not_settleable: 'This refund is already done, or PayPal may still be paying it.',
+
+  // Promotions and referrals
+  promotion_code_taken: 'Another promotion has that code.',
+  promotion_exhausted: 'That offer has been fully claimed.',
+  promotion_already_used: "You've already used that offer.",
+  promotion_unknown: "We don't know that code. Check the spelling.",
+  promotion_ended: 'That offer has ended.',
+  promotion_not_started: "That offer hasn't started yet.",
+  promotion_level_required: ({ minLevel }) => `That offer unlocks at ${minLevel === 'gold' ? 'Gold' : 'Platinum'}.`,
+  promotion_student_only: 'That offer is for students with a verified, current card.',
+  promotion_other_venue: ({ venueName }) => `That offer only works at ${venueName}.`,
+  promotion_below_minimum: ({ missingAmount }, formatMoney) =>
+    `Add ${formatMoney(Number(missingAmount))} more to use that offer.`,
+  referral_closed: 'A referral code works once, before your first order is completed.',
+  referral_code_unknown: "We don't know that referral code. Check the spelling.",
+  referral_own_code: "That's your own code. Share it with a friend instead.",
+
+  // Split bills and group orders
+  share_closed: 'This share is no longer waiting to be paid.',
+  split_cash_not_allowed: "A split bill can't be paid in cash.",
+  split_participant_invalid: 'Someone on this split is no longer your friend. Choose who pays again.',
+  group_order_changed: "The group's cart has changed. Look it over and check out again.",
+  group_order_closed: 'This group order is no longer taking changes.',
+  group_order_locked: "The host is checking out, so the cart can't change.",
+  group_order_full: ({ maxMemberCount }) => `A group order takes up to ${maxMemberCount} people.`,
+  cart_limit_reached: "That's more than one cart can hold.",
 
   // Orders and couriers
   invalid_transition: "This has just changed, so that's no longer possible.",

@@ -8,6 +8,10 @@ import { calculateCashback } from '../loyalty/loyalty_rules.ts';
 import { menuItems } from '../menus/menu_tables.ts';
 import type { OrderDraft } from '../orders/order_creation.ts';
 import type { OrderAddress, OrderLine } from '../orders/order_snapshot_schemas.ts';
+import { calculateWalletUse } from '../payments/purchase.ts';
+import { getApplicablePromotion } from '../promotions/offer_service.ts';
+import { calculateDiscount } from '../promotions/promotion_rules.ts';
+import type { PromotionRow } from '../promotions/promotion_tables.ts';
 import { getUserRow } from '../users/user_queries.ts';
 import { isWithinDeliveryRadius } from '../venues/delivery_rules.ts';
 import { getVisibleVenue } from '../venues/venue_access.ts';
@@ -19,6 +23,7 @@ import { assertOrderTime } from './schedule_rules.ts';
 export interface PricedCart {
   venue: VenueRow;
   draft: OrderDraft;
+  promotion: PromotionRow | null;
 }
 
 const prepareCartItemQuery = definePreparedQuery((database) =>
@@ -56,12 +61,20 @@ async function getDeliveryAddress(
   return address;
 }
 
-/** The one place that prices a cart and decides whether it can be ordered. */
-export async function priceCart(context: AppContext, userId: string, cart: Cart): Promise<PricedCart> {
+/**
+ * The one place that prices a cart and decides whether it can be ordered. The lead time of a scheduled order counts
+ * from `requestedAt`, so the minutes spent on PayPal's page do not invalidate its slot.
+ */
+export async function priceCart(
+  context: AppContext,
+  userId: string,
+  cart: Cart,
+  requestedAt = context.clock.getNow(),
+): Promise<PricedCart> {
   const user = await getUserRow(context, userId);
   const venue = await getVisibleVenue(context, user, cart.venueId);
   const scheduledFor = cart.scheduledFor ?? null;
-  assertOrderTime(venue, scheduledFor, context.clock.getNow());
+  assertOrderTime(venue, scheduledFor, scheduledFor ? requestedAt : context.clock.getNow());
 
   const items = await priceCartLines(context, venue.id, cart.items);
   const subtotal = calculateSubtotal(items);
@@ -74,16 +87,12 @@ export async function priceCart(context: AppContext, userId: string, cart: Cart)
   const isDelivery = cart.mode === 'delivery';
   const address = isDelivery ? await getDeliveryAddress(context, userId, cart, venue) : null;
   const deliveryFee = isDelivery ? venue.deliveryFee : 0;
-  const discount = 0;
+  const promotion = cart.promoCode
+    ? await getApplicablePromotion(context, user, cart.promoCode, { venueId: venue.id, subtotal })
+    : null;
+  const discount = promotion ? calculateDiscount(promotion, subtotal) : 0;
   const total = subtotal - discount + deliveryFee;
-  const walletUsed = Math.min(cart.walletAmount ?? 0, total);
-  if (walletUsed > user.walletBalance) {
-    throw createFieldError(
-      'insufficient_balance',
-      'walletAmount',
-      `${walletUsed} exceeds the balance ${user.walletBalance}`,
-    );
-  }
+  const walletUsed = calculateWalletUse(total, user.walletBalance, cart.walletAmount);
 
   const draft: OrderDraft = {
     userId,
@@ -96,9 +105,10 @@ export async function priceCart(context: AppContext, userId: string, cart: Cart)
     subtotal,
     deliveryFee,
     discount,
+    promoCode: promotion?.code ?? null,
     total,
     walletUsed,
     cashbackAmount: calculateCashback(subtotal, discount, user.level),
   };
-  return { venue, draft };
+  return { venue, draft, promotion };
 }

@@ -1,12 +1,30 @@
+import type { Response } from 'express';
 import { idParamsSchema, instantSchema } from '../../http/common_schemas.ts';
 import { createPageSchema, toSinglePage } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idempotencyHeadersSchema, toIdempotentRequest } from '../idempotency/idempotency_service.ts';
 import { getVisibleVenue } from '../venues/venue_access.ts';
 import { priceCart } from './cart_pricing.ts';
-import { cartSchema, checkoutResultSchema, orderRequestSchema, quoteSchema } from './checkout_schemas.ts';
+import {
+  cartSchema,
+  checkoutResultSchema,
+  orderRequestSchema,
+  quoteSchema,
+  type CheckoutResult,
+} from './checkout_schemas.ts';
 import { placeOrder } from './checkout_service.ts';
 import { listOrderSlots } from './schedule_rules.ts';
+
+const checkoutContent = { 'application/json': { schema: checkoutResultSchema } };
+const checkoutResponses = {
+  201: { description: 'Paid: `order` is set', content: checkoutContent },
+  202: { description: 'Not paid: the payer approves at `payment.approvalUrl`', content: checkoutContent },
+};
+
+function setCheckoutStatus(response: Response, result: CheckoutResult): CheckoutResult {
+  response.status(result.order ? 201 : 202);
+  return result;
+}
 
 export const checkoutRoutes = [
   defineRoute({
@@ -41,7 +59,10 @@ export const checkoutRoutes = [
     headers: idempotencyHeadersSchema,
     body: orderRequestSchema,
     result: checkoutResultSchema,
-    status: 201,
-    handler: (call) => placeOrder(call.context, call.caller, toIdempotentRequest(call), call.body),
+    openApi: { responses: checkoutResponses },
+    async handler(call) {
+      const { context, caller, body, response } = call;
+      return setCheckoutStatus(response, await placeOrder(context, caller, toIdempotentRequest(call), body));
+    },
   }),
 ];

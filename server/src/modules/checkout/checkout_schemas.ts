@@ -3,7 +3,8 @@ import { amountSchema, createTextSchema, idSchema, instantInputSchema } from '..
 import { MAX_OPTION_COUNT, optionIdSchema } from '../menus/menu_schemas.ts';
 import { orderDetailSchema, orderModeSchema } from '../orders/order_schemas.ts';
 import { orderLineSchema } from '../orders/order_snapshot_schemas.ts';
-import { paymentMethodSchema } from '../payments/payment_schemas.ts';
+import { paymentMethodSchema, paymentSchema } from '../payments/payment_schemas.ts';
+import { promoCodeSchema } from '../promotions/promotion_schemas.ts';
 
 const MAX_LINE_COUNT = 100;
 const MAX_LINE_QUANTITY = 99;
@@ -15,20 +16,31 @@ const cartLineSchema = z.object({
 });
 export type CartLine = z.infer<typeof cartLineSchema>;
 
+export const returnTargetSchema = z.enum(['app', 'browser']);
+export type ReturnTarget = z.infer<typeof returnTargetSchema>;
+
+export const paymentChoiceSchema = z.object({
+  paymentMethod: paymentMethodSchema,
+  walletAmount: amountSchema.optional().describe('The most to take from the wallet; capped at what the caller owes'),
+  returnTo: returnTargetSchema.optional().describe("Where PayPal's page leads back to; `browser` by default"),
+});
+export type PaymentChoice = z.infer<typeof paymentChoiceSchema>;
+
 export const cartSchema = z.object({
   venueId: idSchema,
   mode: orderModeSchema,
   items: z.array(cartLineSchema).min(1).max(MAX_LINE_COUNT),
   addressId: idSchema.optional(),
   scheduledFor: instantInputSchema.optional(),
-  walletAmount: amountSchema.optional().describe('The most to take from the wallet; capped at the total'),
+  promoCode: promoCodeSchema.optional(),
+  walletAmount: paymentChoiceSchema.shape.walletAmount,
   kitchenNote: createTextSchema(500).optional(),
   courierNote: createTextSchema(500).optional(),
 });
 export type Cart = z.infer<typeof cartSchema>;
 
 export const orderRequestSchema = cartSchema.extend({
-  paymentMethod: paymentMethodSchema,
+  ...paymentChoiceSchema.shape,
   expectedTotal: amountSchema.describe('The total that the user saw; any other total refuses the order'),
 });
 export type OrderRequest = z.infer<typeof orderRequestSchema>;
@@ -45,5 +57,7 @@ export const quoteSchema = z
   })
   .meta({ id: 'Quote' });
 
-export const checkoutResultSchema = z.object({ order: orderDetailSchema }).meta({ id: 'CheckoutResult' });
+export const checkoutResultSchema = z
+  .object({ payment: paymentSchema, order: orderDetailSchema.optional() })
+  .meta({ id: 'CheckoutResult' });
 export type CheckoutResult = z.infer<typeof checkoutResultSchema>;

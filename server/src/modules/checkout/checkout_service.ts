@@ -1,41 +1,49 @@
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
+import type { TransactionContext } from '../../context/transaction.ts';
 import { createFieldError } from '../../http/api_error.ts';
 import { createResourceOnce, type IdempotentRequest } from '../idempotency/idempotency_service.ts';
-import { insertOrder } from '../orders/order_creation.ts';
 import { getOrderDetail } from '../orders/order_service.ts';
-import { listPaymentMethods, recordPayment } from '../payments/payment_service.ts';
-import { priceCart } from './cart_pricing.ts';
-import type { CheckoutResult, OrderRequest } from './checkout_schemas.ts';
+import { getOwnPayment, getPaymentRow, listPaymentMethods } from '../payments/payment_service.ts';
+import type { PaymentRow } from '../payments/payment_tables.ts';
+import type { Purchase } from '../payments/purchase.ts';
+import { prepareCartPurchase } from './cart_purchase.ts';
+import type { CheckoutResult, OrderRequest, PaymentChoice } from './checkout_schemas.ts';
+import { ensurePayPalOrder, startPayment } from './payment_start.ts';
 
-export async function placeOrder(
+async function toCheckoutResult(context: AppContext, payer: Actor, payment: PaymentRow): Promise<CheckoutResult> {
+  if (payment.status !== 'paid' || payment.orderId === null) return { payment };
+  return { payment, order: await getOrderDetail(context, payer, payment.orderId) };
+}
+
+export async function getCheckoutResult(context: AppContext, payer: Actor, paymentId: string): Promise<CheckoutResult> {
+  return toCheckoutResult(context, payer, await getOwnPayment(context, payer.id, paymentId));
+}
+
+async function payForPurchase(
+  context: AppContext,
+  payer: Actor,
+  request: IdempotentRequest,
+  { paymentMethod, returnTo }: PaymentChoice,
+  preparePurchase: (transaction: TransactionContext) => Promise<Purchase>,
+): Promise<CheckoutResult> {
+  if (!listPaymentMethods(context).includes(paymentMethod)) {
+    throw createFieldError('validation_failed', 'paymentMethod', `${paymentMethod} is not offered`);
+  }
+  const paymentId = await createResourceOnce(context, request, async (transaction, id) =>
+    startPayment(transaction, id, await preparePurchase(transaction), paymentMethod),
+  );
+  const payment = await ensurePayPalOrder(context, await getPaymentRow(context, paymentId), returnTo);
+  return toCheckoutResult(context, payer, payment);
+}
+
+export function placeOrder(
   context: AppContext,
   customer: Actor,
-  idempotentRequest: IdempotentRequest,
-  { paymentMethod: chosenMethod, expectedTotal, ...cart }: OrderRequest,
+  request: IdempotentRequest,
+  orderRequest: OrderRequest,
 ): Promise<CheckoutResult> {
-  if (!listPaymentMethods().includes(chosenMethod)) {
-    throw createFieldError('validation_failed', 'paymentMethod', `${chosenMethod} is not offered`);
-  }
-  const walletAmount = chosenMethod === 'wallet' ? expectedTotal : cart.walletAmount;
-
-  const orderId = await createResourceOnce(context, idempotentRequest, async (transaction, id) => {
-    const { venue, draft } = await priceCart(transaction, customer.id, { ...cart, walletAmount });
-    if (draft.total !== expectedTotal) {
-      throw createFieldError('price_changed', 'expectedTotal', `${expectedTotal} differs from total ${draft.total}`, {
-        total: draft.total,
-      });
-    }
-    const chargeAmount = draft.total - draft.walletUsed;
-    const method = chargeAmount === 0 ? 'wallet' : chosenMethod;
-    await insertOrder(transaction, venue, { ...draft, id, paymentMethod: method });
-    await recordPayment(transaction, {
-      userId: customer.id,
-      orderId: id,
-      method,
-      walletAmount: draft.walletUsed,
-      chargeAmount,
-    });
-  });
-  return { order: await getOrderDetail(context, customer, orderId) };
+  return payForPurchase(context, customer, request, orderRequest, (transaction) =>
+    prepareCartPurchase(transaction, customer.id, orderRequest),
+  );
 }

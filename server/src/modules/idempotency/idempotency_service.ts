@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Request } from 'express';
 import { z } from 'zod';
 import type { AppContext } from '../../context/app_context.ts';
@@ -7,11 +7,14 @@ import type { Actor } from '../../context/caller.ts';
 import { runTransaction, type TransactionContext } from '../../context/transaction.ts';
 import { createId } from '../../db/columns.ts';
 import { getOnlyRow } from '../../db/query_helpers.ts';
-import { ApiError } from '../../http/api_error.ts';
+import { ApiError, createNotFoundError } from '../../http/api_error.ts';
+import { createTextSchema } from '../../http/common_schemas.ts';
 import { idempotencyKeys } from './idempotency_tables.ts';
 
+export const idempotencyKeySchema = createTextSchema(255).min(1);
+
 export const idempotencyHeadersSchema = z.object({
-  'idempotency-key': z.string().min(1).max(255).optional().describe('A repeat with this key returns the first result'),
+  'idempotency-key': idempotencyKeySchema.optional().describe('A repeat with this key returns the first result'),
 });
 
 export interface IdempotentRequest {
@@ -36,6 +39,17 @@ export function toIdempotentRequest({ caller, request, headers, body }: Idempote
   };
 }
 
+function matchKey(userId: string, key: string): SQL | undefined {
+  return and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key));
+}
+
+/** The id of what the request with `key` created. Throws `not_found` when no such request has committed. */
+export async function getResourceId({ database }: AppContext, userId: string, key: string): Promise<string> {
+  const [request] = await database.select().from(idempotencyKeys).where(matchKey(userId, key));
+  if (!request) throw createNotFoundError('Idempotency-Key', key);
+  return request.resourceId;
+}
+
 /**
  * Runs `createResource` at most once per key, and returns the id that it was given. The key is stored in the
  * same transaction: a concurrent repeat waits for the commit, and a refused request leaves its key unused.
@@ -57,7 +71,7 @@ export function createResourceOnce(
       return resourceId;
     }
 
-    const isSameKey = and(eq(idempotencyKeys.userId, request.userId), eq(idempotencyKeys.key, request.key));
+    const isSameKey = matchKey(request.userId, request.key);
     const firstRequest = getOnlyRow(await database.select().from(idempotencyKeys).where(isSameKey));
     if (firstRequest.requestHash !== request.requestHash) {
       throw new ApiError('idempotency_key_reused', `Idempotency-Key ${request.key} was used with another request`);

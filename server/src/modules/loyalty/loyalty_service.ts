@@ -1,7 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { TransactionContext } from '../../context/transaction.ts';
-import { lockUser } from '../users/user_queries.ts';
-import { users } from '../users/user_tables.ts';
+import { publishEvent } from '../../realtime/events.ts';
+import { rewardReferral } from '../referrals/referral_service.ts';
+import { accountChangedEvent } from '../users/user_events.ts';
+import { getUserRow, lockUser } from '../users/user_queries.ts';
+import { users, type UserRow } from '../users/user_tables.ts';
 import { postWalletTransaction } from '../wallet/wallet_ledger.ts';
 import { getEarnedLevel } from './loyalty_rules.ts';
 
@@ -11,9 +14,16 @@ interface CompletedOrder {
   cashbackAmount: number;
 }
 
-/** Counts the order towards the customer's level and credits its cashback. */
+/** Users are locked in the order of their ids, and a first order also credits the referrer. */
+async function lockCustomer(transaction: TransactionContext, userId: string): Promise<UserRow> {
+  const { referredBy, completedOrders } = await getUserRow(transaction, userId);
+  if (completedOrders === 0 && referredBy !== null && referredBy < userId) await lockUser(transaction, referredBy);
+  return lockUser(transaction, userId);
+}
+
+/** Counts the order towards the customer's level, and credits its cashback and any referral reward. */
 export async function rewardCompletedOrder(transaction: TransactionContext, order: CompletedOrder): Promise<void> {
-  const user = await lockUser(transaction, order.userId);
+  const user = await lockCustomer(transaction, order.userId);
   const completedOrders = user.completedOrders + 1;
   await transaction.database
     .update(users)
@@ -25,4 +35,7 @@ export async function rewardCompletedOrder(transaction: TransactionContext, orde
     kind: 'cashback',
     refId: order.id,
   });
+  if (completedOrders === 1) await rewardReferral(transaction, user.id);
+  // The ledger announces the change only when it posts an amount.
+  if (order.cashbackAmount === 0) await publishEvent(transaction, accountChangedEvent, [user.id], {});
 }

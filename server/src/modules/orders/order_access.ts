@@ -19,7 +19,8 @@ export function getOrderRoles(actor: Actor, { order, venue }: OrderRecord, now: 
   if (order.userId === actor.id) roles.push('customer');
   if (isVenueStaff(actor, venue) && isReleasedToVenue(order, now)) roles.push('staff');
   if (order.courierId === actor.id && actor.roles.includes('courier')) roles.push('courier');
-  if (actor.roles.includes('agent')) roles.push('agent');
+  // An agent who cancelled an order that they paid for would refund themselves.
+  if (actor.roles.includes('agent') && !roles.includes('customer')) roles.push('agent');
   if (roles.length === 0) throw createNotFoundError('Order', order.id);
   return roles;
 }

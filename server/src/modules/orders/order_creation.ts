@@ -21,6 +21,7 @@ export type OrderDraft = Pick<
   | 'subtotal'
   | 'deliveryFee'
   | 'discount'
+  | 'promoCode'
   | 'total'
   | 'walletUsed'
   | 'cashbackAmount'

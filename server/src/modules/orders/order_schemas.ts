@@ -43,6 +43,7 @@ export const orderSchema = z
     subtotal: z.int(),
     deliveryFee: z.int(),
     discount: z.int(),
+    promoCode: z.string().nullable(),
     walletUsed: z.int(),
     total: z.int(),
     cashDue: z.int().describe('What the customer pays in cash at the handover'),

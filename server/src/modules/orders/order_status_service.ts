@@ -7,6 +7,7 @@ import { ApiError, createFieldError } from '../../http/api_error.ts';
 import { rewardCompletedOrder } from '../loyalty/loyalty_service.ts';
 import { markCashCollected } from '../payments/payment_service.ts';
 import { refundOrder } from '../payments/refund_service.ts';
+import { releasePromotion } from '../promotions/redemption_service.ts';
 import { DEFAULT_PREPARATION_MINUTES } from '../venues/delivery_rules.ts';
 import { getOrderRoles, isReleasedToVenue } from './order_access.ts';
 import { announceOrder } from './order_announcements.ts';
@@ -73,7 +74,10 @@ export async function applyStatusChange(
     await markCashCollected(transaction, order.id);
     await rewardCompletedOrder(transaction, order);
   }
-  if (isAborted(order.status)) await refundOrder(transaction, order.id);
+  if (isAborted(order.status)) {
+    await releasePromotion(transaction, order.id);
+    await refundOrder(transaction, order.id);
+  }
   await announceOrder(transaction, { ...record, order });
 }
 

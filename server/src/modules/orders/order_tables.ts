@@ -29,6 +29,7 @@ export const orders = pgTable(
     subtotal: defineMoneyColumn().notNull(),
     deliveryFee: defineMoneyColumn().notNull(),
     discount: defineMoneyColumn().notNull(),
+    promoCode: text(),
     total: defineMoneyColumn().notNull(),
     walletUsed: defineMoneyColumn().notNull(),
     cashbackAmount: defineMoneyColumn().notNull(),

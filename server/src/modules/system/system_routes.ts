@@ -5,6 +5,7 @@ import { instantSchema } from '../../http/common_schemas.ts';
 import { defineRoute } from '../../http/route.ts';
 import { paymentMethodSchema } from '../payments/payment_schemas.ts';
 import { listPaymentMethods } from '../payments/payment_service.ts';
+import { REFERRAL_REWARD } from '../referrals/referral_service.ts';
 import { getMinorUnitDigits } from './currency.ts';
 
 const configSchema = z
@@ -13,6 +14,7 @@ const configSchema = z
     minorUnitDigits: z.int(),
     timeZone: z.string(),
     paymentMethods: z.array(paymentMethodSchema),
+    referralReward: z.int(),
     now: instantSchema.describe("The server's time, for countdowns on a device whose clock is wrong"),
   })
   .meta({ id: 'Config' });
@@ -44,7 +46,8 @@ export const systemRoutes = [
       currencyCode: context.config.currencyCode,
       minorUnitDigits: getMinorUnitDigits(context.config.currencyCode),
       timeZone: context.config.timeZone,
-      paymentMethods: listPaymentMethods(),
+      paymentMethods: listPaymentMethods(context),
+      referralReward: REFERRAL_REWARD,
       now: context.clock.getNow(),
     }),
   }),

@@ -23,6 +23,7 @@ export const userSchema = z
     completedOrders: z.int(),
     walletBalance: z.int(),
     referralCode: z.string(),
+    referredBy: z.string().nullable(),
     studentStatus: z.enum(STUDENT_STATUSES),
     studentExpiry: z.iso.date().nullable(),
     mapVisible: z.boolean(),

@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { boolean, check, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, date, index, integer, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import { ROLES } from '../../context/caller.ts';
 import { createId, defineInstantColumn, defineMoneyColumn } from '../../db/columns.ts';
 import { LEVELS } from '../loyalty/loyalty_rules.ts';
@@ -23,6 +23,7 @@ export const users = pgTable(
     completedOrders: integer().notNull().default(0),
     walletBalance: defineMoneyColumn().notNull().default(0),
     referralCode: text().notNull().unique('users_referral_code_unique'),
+    referredBy: uuid().references((): AnyPgColumn => users.id),
     studentStatus: text({ enum: STUDENT_STATUSES }).notNull().default('none'),
     /** A calendar date, `YYYY-MM-DD`. */
     studentExpiry: date(),

@@ -10,6 +10,7 @@ export const walletSchema = levelTermsSchema
     balance: z.int(),
     completedOrders: z.int(),
     referralCode: z.string(),
+    canEnterReferralCode: z.boolean(),
     nextLevel: levelTermsSchema.nullable(),
   })
   .meta({ id: 'Wallet' });

@@ -5,6 +5,7 @@ import { ApiError } from '../../http/api_error.ts';
 import { getNewestFirstBounds, toPage, type Page, type PageQuery } from '../../http/pagination.ts';
 import { createResourceOnce, type IdempotentRequest } from '../idempotency/idempotency_service.ts';
 import { getNextLevel, LEVEL_TERMS } from '../loyalty/loyalty_rules.ts';
+import { canEnterReferralCode } from '../referrals/referral_service.ts';
 import { getUserRow, lockUser } from '../users/user_queries.ts';
 import { postWalletTransaction } from './wallet_ledger.ts';
 import type { Wallet, WalletAdjustment, WalletTransaction } from './wallet_schemas.ts';
@@ -26,7 +27,8 @@ const prepareTransactionListQuery = definePreparedQuery((database) =>
 );
 
 export async function getWallet(context: AppContext, userId: string): Promise<Wallet> {
-  const { walletBalance, level, completedOrders, referralCode } = await getUserRow(context, userId);
+  const user = await getUserRow(context, userId);
+  const { walletBalance, level, completedOrders, referralCode } = user;
   const nextLevel = getNextLevel(level);
   return {
     balance: walletBalance,
@@ -34,6 +36,7 @@ export async function getWallet(context: AppContext, userId: string): Promise<Wa
     ...LEVEL_TERMS[level],
     completedOrders,
     referralCode,
+    canEnterReferralCode: canEnterReferralCode(user),
     nextLevel: nextLevel ? { level: nextLevel, ...LEVEL_TERMS[nextLevel] } : null,
   };
 }

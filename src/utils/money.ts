@@ -28,7 +28,8 @@ export function formatAmountInput(amount: number, { minorUnitDigits }: Currency)
 export function parseAmountInput(text: string, { minorUnitDigits }: Currency): number | null {
   const match = text
     .normalize('NFKC')
-    .replace(/[\s\p{Sc}]/gu, '')
+    .replace(/\p{Sc}/u, '')
+    .trim()
     .match(/^(?=.*\d)(\d*)(?:[.,](\d*))?$/);
   if (!match) return null;
   const [, wholeDigits = '', fractionDigits = ''] = match;

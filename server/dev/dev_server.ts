@@ -54,6 +54,7 @@ function createDevConfig(publicHost: string): AppConfig {
     timeZone: 'UTC',
     defaultPhoneRegion: 'US',
     adminEmails: [FAKE_ADMIN_EMAIL],
+    stunUrls: [],
   };
 }
 

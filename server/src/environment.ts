@@ -23,6 +23,9 @@ const environmentSchema = z.object({
   CURRENCY_CODE: z.enum(Intl.supportedValuesOf('currency'), 'Expected an ISO 4217 code').default('USD'),
   TIME_ZONE: timeZoneSchema.default('UTC'),
   DEFAULT_PHONE_REGION: z.enum(getCountries(), 'Expected an ISO 3166-1 alpha-2 code').default('US'),
+  STUN_URLS: listSchema.pipe(z.array(z.string().regex(/^stuns?:\S+$/, 'Expected a stun: URL'))).default([]),
+  TURN_URLS: listSchema.pipe(z.array(z.string().regex(/^turns?:\S+$/, 'Expected a turn: or turns: URL'))).optional(),
+  TURN_SECRET: z.string().optional(),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   PAYPAL_CLIENT_ID: z.string().optional(),
   PAYPAL_CLIENT_SECRET: z.string().optional(),
@@ -55,6 +58,12 @@ export function toPayPalSettings(environment: Environment): PayPalSettings | und
   return { apiUrl, clientId, clientSecret, currencyCode, minorUnitDigits: getMinorUnitDigits(currencyCode) };
 }
 
+function toTurnServer({ TURN_URLS: urls, TURN_SECRET: secret }: Environment): AppConfig['turnServer'] {
+  if (urls && secret) return { urls, secret };
+  if (urls || secret) throw new Error('Invalid configuration. TURN_URLS and TURN_SECRET must be set together');
+  return undefined;
+}
+
 export function toAppConfig(environment: Environment): AppConfig {
   return {
     publicUrl: environment.PUBLIC_URL,
@@ -65,5 +74,7 @@ export function toAppConfig(environment: Environment): AppConfig {
     timeZone: environment.TIME_ZONE,
     defaultPhoneRegion: environment.DEFAULT_PHONE_REGION,
     adminEmails: environment.ADMIN_EMAILS,
+    stunUrls: environment.STUN_URLS,
+    turnServer: toTurnServer(environment),
   };
 }

@@ -1,5 +1,6 @@
 import { addressModule } from './modules/addresses/address_module.ts';
 import { authModule } from './modules/auth/auth_module.ts';
+import { callModule } from './modules/calls/call_module.ts';
 import { checkoutModule } from './modules/checkout/checkout_module.ts';
 import { courierModule } from './modules/couriers/courier_module.ts';
 import { discoveryModule } from './modules/discovery/discovery_module.ts';
@@ -12,7 +13,9 @@ import { orderModule } from './modules/orders/order_module.ts';
 import { promotionModule } from './modules/promotions/promotion_module.ts';
 import { referralModule } from './modules/referrals/referral_module.ts';
 import { refundModule } from './modules/refunds/refund_module.ts';
+import { messageModule, roomModule } from './modules/rooms/room_module.ts';
 import { staffModule } from './modules/staff/staff_module.ts';
+import { supportModule } from './modules/support/support_module.ts';
 import { systemModule } from './modules/system/system_module.ts';
 import { userModule } from './modules/users/user_module.ts';
 import { venueModule } from './modules/venues/venue_module.ts';
@@ -21,17 +24,21 @@ import { walletModule } from './modules/wallet/wallet_module.ts';
 const domainModules: FeatureModule[] = [
   addressModule,
   authModule,
+  callModule,
   checkoutModule,
   courierModule,
   discoveryModule,
   friendModule,
   menuModule,
+  messageModule,
   notificationModule,
   orderModule,
   promotionModule,
   referralModule,
   refundModule,
+  roomModule,
   staffModule,
+  supportModule,
   systemModule,
   userModule,
   venueModule,

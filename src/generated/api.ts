@@ -3,6 +3,7 @@ export const addTagTypes = [
   "realtime",
   "addresses",
   "auth",
+  "calls",
   "checkout",
   "orders",
   "couriers",
@@ -10,11 +11,14 @@ export const addTagTypes = [
   "venues",
   "friends",
   "menus",
+  "messages",
   "notifications",
   "promotions",
   "referrals",
   "refunds",
+  "rooms",
   "staff",
+  "support",
   "system",
   "users",
   "wallet",
@@ -85,6 +89,45 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/auth/session`, method: "DELETE" }),
         invalidatesTags: ["auth"],
+      }),
+      startCall: build.mutation<StartCallApiResponse, StartCallApiArg>({
+        query: (queryArg) => ({
+          url: `/calls`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["calls"],
+      }),
+      findIncomingCall: build.query<
+        FindIncomingCallApiResponse,
+        FindIncomingCallApiArg
+      >({
+        query: () => ({ url: `/calls/incoming` }),
+        providesTags: ["calls"],
+      }),
+      acceptCall: build.mutation<AcceptCallApiResponse, AcceptCallApiArg>({
+        query: (queryArg) => ({
+          url: `/calls/${encodeURIComponent(String(queryArg.id))}/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: ["calls"],
+      }),
+      endCall: build.mutation<EndCallApiResponse, EndCallApiArg>({
+        query: (queryArg) => ({
+          url: `/calls/${encodeURIComponent(String(queryArg.id))}/end`,
+          method: "POST",
+        }),
+        invalidatesTags: ["calls"],
+      }),
+      keepCallAlive: build.mutation<
+        KeepCallAliveApiResponse,
+        KeepCallAliveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/calls/${encodeURIComponent(String(queryArg.id))}/keep-alive`,
+          method: "POST",
+        }),
+        invalidatesTags: ["calls"],
       }),
       listOrderSlots: build.query<
         ListOrderSlotsApiResponse,
@@ -376,6 +419,12 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["menus"],
       }),
+      getMenuItem: build.query<GetMenuItemApiResponse, GetMenuItemApiArg>({
+        query: (queryArg) => ({
+          url: `/menu-items/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["menus"],
+      }),
       updateMenuItem: build.mutation<
         UpdateMenuItemApiResponse,
         UpdateMenuItemApiArg
@@ -397,6 +446,35 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["menus"],
       }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${encodeURIComponent(String(queryArg.id))}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            afterSequence: queryArg.afterSequence,
+          },
+        }),
+        providesTags: ["messages"],
+      }),
+      sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${encodeURIComponent(String(queryArg.id))}/messages`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["messages"],
+      }),
+      markRoomRead: build.mutation<MarkRoomReadApiResponse, MarkRoomReadApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/rooms/${encodeURIComponent(String(queryArg.id))}/read`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["messages"],
+        },
+      ),
       registerDevice: build.mutation<
         RegisterDeviceApiResponse,
         RegisterDeviceApiArg
@@ -585,6 +663,63 @@ const injectedRtkApi = api
           invalidatesTags: ["refunds"],
         },
       ),
+      listRooms: build.query<ListRoomsApiResponse, ListRoomsApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["rooms"],
+      }),
+      openRoom: build.mutation<OpenRoomApiResponse, OpenRoomApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["rooms"],
+      }),
+      countUnreadMessages: build.query<
+        CountUnreadMessagesApiResponse,
+        CountUnreadMessagesApiArg
+      >({
+        query: () => ({ url: `/rooms/unread-count` }),
+        providesTags: ["rooms"],
+      }),
+      getRoom: build.query<GetRoomApiResponse, GetRoomApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["rooms"],
+      }),
+      renameGroup: build.mutation<RenameGroupApiResponse, RenameGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["rooms"],
+      }),
+      addGroupMembers: build.mutation<
+        AddGroupMembersApiResponse,
+        AddGroupMembersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${encodeURIComponent(String(queryArg.id))}/members`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["rooms"],
+      }),
+      leaveGroup: build.mutation<LeaveGroupApiResponse, LeaveGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${encodeURIComponent(String(queryArg.id))}/leave`,
+          method: "POST",
+        }),
+        invalidatesTags: ["rooms"],
+      }),
       listStaffVenues: build.query<
         ListStaffVenuesApiResponse,
         ListStaffVenuesApiArg
@@ -592,6 +727,63 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/venues` }),
         providesTags: ["staff"],
       }),
+      requestSupport: build.mutation<
+        RequestSupportApiResponse,
+        RequestSupportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/support-tickets`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["support"],
+      }),
+      listTickets: build.query<ListTicketsApiResponse, ListTicketsApiArg>({
+        query: (queryArg) => ({
+          url: `/support-tickets`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            queue: queryArg.queue,
+          },
+        }),
+        providesTags: ["support"],
+      }),
+      countTickets: build.query<CountTicketsApiResponse, CountTicketsApiArg>({
+        query: () => ({ url: `/support-tickets/counts` }),
+        providesTags: ["support"],
+      }),
+      getTicket: build.query<GetTicketApiResponse, GetTicketApiArg>({
+        query: (queryArg) => ({
+          url: `/support-tickets/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["support"],
+      }),
+      assignTicket: build.mutation<AssignTicketApiResponse, AssignTicketApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/support-tickets/${encodeURIComponent(String(queryArg.id))}/assign`,
+            method: "POST",
+          }),
+          invalidatesTags: ["support"],
+        },
+      ),
+      closeTicket: build.mutation<CloseTicketApiResponse, CloseTicketApiArg>({
+        query: (queryArg) => ({
+          url: `/support-tickets/${encodeURIComponent(String(queryArg.id))}/close`,
+          method: "POST",
+        }),
+        invalidatesTags: ["support"],
+      }),
+      reopenTicket: build.mutation<ReopenTicketApiResponse, ReopenTicketApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/support-tickets/${encodeURIComponent(String(queryArg.id))}/reopen`,
+            method: "POST",
+          }),
+          invalidatesTags: ["support"],
+        },
+      ),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["system"],
@@ -771,6 +963,28 @@ export type CreateSessionApiArg = {
 };
 export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
+export type StartCallApiResponse = /** status 201 Success */ Call;
+export type StartCallApiArg = {
+  body: {
+    roomId: string;
+  };
+};
+export type FindIncomingCallApiResponse = /** status 200 Success */ {
+  call: Call | null;
+};
+export type FindIncomingCallApiArg = void;
+export type AcceptCallApiResponse = /** status 200 Success */ CallProgress;
+export type AcceptCallApiArg = {
+  id: string;
+};
+export type EndCallApiResponse = /** status 200 Success */ CallProgress;
+export type EndCallApiArg = {
+  id: string;
+};
+export type KeepCallAliveApiResponse = /** status 200 Success */ CallProgress;
+export type KeepCallAliveApiArg = {
+  id: string;
+};
 export type ListOrderSlotsApiResponse = /** status 200 Success */ {
   items: string[];
   nextCursor: string | null;
@@ -1042,6 +1256,10 @@ export type CreateMenuItemApiArg = {
     available?: boolean;
   };
 };
+export type GetMenuItemApiResponse = /** status 200 Success */ MenuItem;
+export type GetMenuItemApiArg = {
+  id: string;
+};
 export type UpdateMenuItemApiResponse = /** status 200 Success */ MenuItem;
 export type UpdateMenuItemApiArg = {
   id: string;
@@ -1068,6 +1286,35 @@ export type UpdateMenuItemApiArg = {
 export type ArchiveMenuItemApiResponse = unknown;
 export type ArchiveMenuItemApiArg = {
   id: string;
+};
+export type ListMessagesApiResponse = /** status 200 Success */ {
+  items: Message[];
+  nextCursor: string | null;
+};
+export type ListMessagesApiArg = {
+  id: string;
+  cursor?: number;
+  limit?: number;
+  /** Lists the messages after this one, oldest first, to catch up */
+  afterSequence?: number;
+};
+export type SendMessageApiResponse = /** status 201 Success */ Message;
+export type SendMessageApiArg = {
+  id: string;
+  body: {
+    /** A repeat with this id returns the first message */
+    clientMessageId: string;
+    text?: string;
+    mediaId?: string;
+    card?: SharedCard;
+  };
+};
+export type MarkRoomReadApiResponse = unknown;
+export type MarkRoomReadApiArg = {
+  id: string;
+  body: {
+    sequence: number;
+  };
 };
 export type RegisterDeviceApiResponse = unknown;
 export type RegisterDeviceApiArg = {
@@ -1229,11 +1476,86 @@ export type SettleRefundApiResponse = unknown;
 export type SettleRefundApiArg = {
   id: string;
 };
+export type ListRoomsApiResponse = /** status 200 Success */ {
+  items: Room[];
+  nextCursor: string | null;
+};
+export type ListRoomsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type OpenRoomApiResponse = /** status 201 Success */ Room;
+export type OpenRoomApiArg = {
+  body: {
+    memberIds: string[];
+    /** Empty for a group without a name */
+    name?: string;
+  };
+};
+export type CountUnreadMessagesApiResponse =
+  /** status 200 Success */ UnreadCount;
+export type CountUnreadMessagesApiArg = void;
+export type GetRoomApiResponse = /** status 200 Success */ Room;
+export type GetRoomApiArg = {
+  id: string;
+};
+export type RenameGroupApiResponse = unknown;
+export type RenameGroupApiArg = {
+  id: string;
+  body: {
+    /** Empty for a group without a name */
+    name: string;
+  };
+};
+export type AddGroupMembersApiResponse = unknown;
+export type AddGroupMembersApiArg = {
+  id: string;
+  body: {
+    memberIds: string[];
+  };
+};
+export type LeaveGroupApiResponse = unknown;
+export type LeaveGroupApiArg = {
+  id: string;
+};
 export type ListStaffVenuesApiResponse = /** status 200 Success */ {
   items: StaffVenue[];
   nextCursor: string | null;
 };
 export type ListStaffVenuesApiArg = void;
+export type RequestSupportApiResponse = /** status 201 Success */ SupportTicket;
+export type RequestSupportApiArg = {
+  body: {
+    orderId?: string | null;
+  };
+};
+export type ListTicketsApiResponse = /** status 200 Success */ {
+  items: TicketDetail[];
+  nextCursor: string | null;
+};
+export type ListTicketsApiArg = {
+  cursor?: string;
+  limit?: number;
+  queue?: TicketQueue;
+};
+export type CountTicketsApiResponse = /** status 200 Success */ TicketCounts;
+export type CountTicketsApiArg = void;
+export type GetTicketApiResponse = /** status 200 Success */ TicketDetail;
+export type GetTicketApiArg = {
+  id: string;
+};
+export type AssignTicketApiResponse = /** status 200 Success */ SupportTicket;
+export type AssignTicketApiArg = {
+  id: string;
+};
+export type CloseTicketApiResponse = /** status 200 Success */ SupportTicket;
+export type CloseTicketApiArg = {
+  id: string;
+};
+export type ReopenTicketApiResponse = /** status 200 Success */ SupportTicket;
+export type ReopenTicketApiArg = {
+  id: string;
+};
 export type GetHealthApiResponse = /** status 200 Success */ {
   status: "ok";
 };
@@ -1415,7 +1737,33 @@ export type ErrorCode =
   | "order_not_rateable"
   | "job_unavailable"
   | "job_limit_reached"
-  | "courier_off_duty";
+  | "courier_off_duty"
+  | "group_full"
+  | "call_in_progress"
+  | "call_unavailable";
+export type UserSummary = {
+  id: string;
+  name: string;
+  username: string;
+  avatarUrl: string | null;
+};
+export type CallEndReason =
+  "completed" | "declined" | "missed" | "busy" | "dropped";
+export type IceServer = {
+  urls: string[];
+  username?: string;
+  credential?: string;
+};
+export type Call = {
+  id: string;
+  roomId: string;
+  callerId: string;
+  calleeId: string;
+  peer: UserSummary;
+  status: "ringing" | "active" | "ended";
+  endReason: CallEndReason | null;
+  iceServers: IceServer[];
+};
 export type PaymentStatus =
   | "awaiting_approval"
   | "capturing"
@@ -1423,6 +1771,54 @@ export type PaymentStatus =
   | "failed"
   | "cancelled"
   | "expired";
+export type MediaType = "photo" | "video";
+export type Media = {
+  id: string;
+  /** Absolute, signed for the caller, and valid for at least an hour */
+  url: string;
+  /** A list-size photo, or a video's poster frame */
+  thumbnailUrl: string | null;
+  mediaType: MediaType;
+  width: number;
+  height: number;
+  durationSeconds: number | null;
+  thumbhash: string | null;
+};
+export type MessageCard = {
+  type: "venue" | "dish" | "story" | "group_order" | "booking";
+  id: string;
+};
+export type NoticeType =
+  | "group_created"
+  | "group_renamed"
+  | "member_joined"
+  | "member_left"
+  | "call_completed"
+  | "call_declined"
+  | "call_missed"
+  | "ticket_assigned"
+  | "ticket_closed"
+  | "ticket_reopened"
+  | "order_without_courier"
+  | "order_overdue";
+export type Message = {
+  id: string;
+  roomId: string;
+  sequence: number;
+  senderId: string | null;
+  senderName: string | null;
+  clientMessageId: string | null;
+  text: string | null;
+  mediaUrl: string | null;
+  media: Media | null;
+  card: MessageCard | null;
+  notice: NoticeType | null;
+  callSeconds: number | null;
+  isRemoved: boolean;
+  /** The members other than the sender who have read it */
+  readBy: string[];
+  sentAt: string;
+};
 export type NotificationKind =
   | "order"
   | "staff_order"
@@ -1434,7 +1830,8 @@ export type NotificationKind =
   | "student"
   | "support"
   | "message"
-  | "call";
+  | "call"
+  | "missed_call";
 export type OrderStatus =
   | "awaiting_split"
   | "placed"
@@ -1459,6 +1856,62 @@ export type ServerEvent =
       };
     }
   | {
+      type: "call.invite";
+      data: Call;
+    }
+  | {
+      type: "call.accept";
+      data: {
+        callId: string;
+      };
+    }
+  | {
+      type: "call.end";
+      data: {
+        callId: string;
+        reason: CallEndReason;
+      };
+    }
+  | {
+      type: "call.offer";
+      data: {
+        callId: string;
+        /** Counts the offers of a call, so that a late signal can be ignored */
+        revision: number;
+        sdp: string;
+      };
+    }
+  | {
+      type: "call.answer";
+      data: {
+        callId: string;
+        /** Counts the offers of a call, so that a late signal can be ignored */
+        revision: number;
+        sdp: string;
+      };
+    }
+  | {
+      type: "call.ice";
+      data: {
+        callId: string;
+        /** Counts the offers of a call, so that a late signal can be ignored */
+        revision: number;
+        candidate: {
+          candidate: string;
+          sdpMid: string | null;
+          sdpMLineIndex: number | null;
+        };
+      };
+    }
+  | {
+      type: "call.media";
+      data: {
+        callId: string;
+        isMuted: boolean;
+        isCameraOn: boolean;
+      };
+    }
+  | {
       type: "payment.status";
       data: {
         paymentId: string;
@@ -1468,6 +1921,31 @@ export type ServerEvent =
   | {
       type: "friends.changed";
       data: {};
+    }
+  | {
+      type: "message";
+      data: Message;
+    }
+  | {
+      type: "read";
+      data: {
+        roomId: string;
+        userId: string;
+        sequence: number;
+      };
+    }
+  | {
+      type: "typing";
+      data: {
+        roomId: string;
+        userId: string;
+      };
+    }
+  | {
+      type: "room.history";
+      data: {
+        roomId: string;
+      };
     }
   | {
       type: "notification";
@@ -1510,13 +1988,71 @@ export type ServerEvent =
       };
     }
   | {
+      type: "room.changed";
+      data: {
+        roomId: string;
+      };
+    }
+  | {
+      type: "ticket.changed";
+      data: {
+        roomId: string;
+      };
+    }
+  | {
       type: "account.changed";
       data: {};
     };
-export type ClientEvent = {
-  type: "heartbeat";
-  data: {};
-};
+export type ClientEvent =
+  | {
+      type: "heartbeat";
+      data: {};
+    }
+  | {
+      type: "call.offer";
+      data: {
+        callId: string;
+        /** Counts the offers of a call, so that a late signal can be ignored */
+        revision: number;
+        sdp: string;
+      };
+    }
+  | {
+      type: "call.answer";
+      data: {
+        callId: string;
+        /** Counts the offers of a call, so that a late signal can be ignored */
+        revision: number;
+        sdp: string;
+      };
+    }
+  | {
+      type: "call.ice";
+      data: {
+        callId: string;
+        /** Counts the offers of a call, so that a late signal can be ignored */
+        revision: number;
+        candidate: {
+          candidate: string;
+          sdpMid: string | null;
+          sdpMLineIndex: number | null;
+        };
+      };
+    }
+  | {
+      type: "call.media";
+      data: {
+        callId: string;
+        isMuted: boolean;
+        isCameraOn: boolean;
+      };
+    }
+  | {
+      type: "typing";
+      data: {
+        roomId: string;
+      };
+    };
 export type Address = {
   id: string;
   userId: string;
@@ -1561,6 +2097,11 @@ export type User = {
   studentExpiry: string | null;
   mapVisible: boolean;
   isOnboarded: boolean;
+};
+export type CallProgress = {
+  id: string;
+  status: "ringing" | "active" | "ended";
+  endReason: CallEndReason | null;
 };
 export type OrderLine = {
   itemId: string;
@@ -1878,12 +2419,6 @@ export type Area = {
   lng: number;
   venueCount: number;
 };
-export type UserSummary = {
-  id: string;
-  name: string;
-  username: string;
-  avatarUrl: string | null;
-};
 export type Friendship = {
   userA: string;
   userB: string;
@@ -1915,6 +2450,10 @@ export type MenuItem = {
   available: boolean;
   photoUrl: string | null;
   photoThumbnailUrl: string | null;
+};
+export type SharedCard = {
+  type: "venue" | "dish" | "story";
+  id: string;
 };
 export type UserNotification = {
   kind: NotificationKind;
@@ -1997,6 +2536,23 @@ export type FailingRefund = {
   /** False while an attempt may still have paid the refund out */
   canSettle: boolean;
 };
+export type RoomMember = {
+  id: string;
+  name: string;
+  username: string;
+  avatarUrl: string | null;
+  lastReadSequence: number;
+};
+export type Room = {
+  id: string;
+  kind: "direct" | "group" | "support";
+  name: string | null;
+  /** Those whom the caller may see, the caller included */
+  members: RoomMember[];
+  lastMessage: Message | null;
+  /** Counted up to 100 */
+  unreadCount: number;
+};
 export type StaffVenue = {
   id: string;
   name: string;
@@ -2007,6 +2563,37 @@ export type StaffVenue = {
     orderCount: number;
     sales: number;
   };
+};
+export type SupportTicket = {
+  id: string;
+  userId: string;
+  orderId: string | null;
+  roomId: string;
+  status: "open" | "closed";
+  createdAt: string;
+};
+export type TicketDetail = {
+  id: string;
+  userId: string;
+  orderId: string | null;
+  roomId: string;
+  status: "open" | "closed";
+  createdAt: string;
+  customer: UserSummary;
+  agentId: string | null;
+  agentName: string | null;
+  order: {
+    shortCode: string;
+    venueName: string;
+  } | null;
+  lastMessage: Message | null;
+};
+export type TicketQueue = "open" | "mine" | "closed";
+export type TicketCounts = {
+  openCount: number;
+  unassignedCount: number;
+  ownCount: number;
+  closedTodayCount: number;
 };
 export type Config = {
   currencyCode: string;
@@ -2040,19 +2627,6 @@ export type WalletTransaction = {
   reason: string | null;
   createdAt: string;
 };
-export type MediaType = "photo" | "video";
-export type Media = {
-  id: string;
-  /** Absolute, signed for the caller, and valid for at least an hour */
-  url: string;
-  /** A list-size photo, or a video's poster frame */
-  thumbnailUrl: string | null;
-  mediaType: MediaType;
-  width: number;
-  height: number;
-  durationSeconds: number | null;
-  thumbhash: string | null;
-};
 export type MediaPurpose =
   "story" | "gallery" | "avatar" | "chat" | "student_card" | "menu" | "venue";
 export const {
@@ -2063,6 +2637,11 @@ export const {
   useDeleteAddressMutation,
   useCreateSessionMutation,
   useDeleteSessionMutation,
+  useStartCallMutation,
+  useFindIncomingCallQuery,
+  useAcceptCallMutation,
+  useEndCallMutation,
+  useKeepCallAliveMutation,
   useListOrderSlotsQuery,
   useQuoteOrderQuery,
   useCreateOrderMutation,
@@ -2092,8 +2671,12 @@ export const {
   useUnblockUserMutation,
   useGetMenuQuery,
   useCreateMenuItemMutation,
+  useGetMenuItemQuery,
   useUpdateMenuItemMutation,
   useArchiveMenuItemMutation,
+  useListMessagesQuery,
+  useSendMessageMutation,
+  useMarkRoomReadMutation,
   useRegisterDeviceMutation,
   useListNotificationsQuery,
   useCountUnreadNotificationsQuery,
@@ -2113,7 +2696,21 @@ export const {
   useCreateRefundMutation,
   useListFailingRefundsQuery,
   useSettleRefundMutation,
+  useListRoomsQuery,
+  useOpenRoomMutation,
+  useCountUnreadMessagesQuery,
+  useGetRoomQuery,
+  useRenameGroupMutation,
+  useAddGroupMembersMutation,
+  useLeaveGroupMutation,
   useListStaffVenuesQuery,
+  useRequestSupportMutation,
+  useListTicketsQuery,
+  useCountTicketsQuery,
+  useGetTicketQuery,
+  useAssignTicketMutation,
+  useCloseTicketMutation,
+  useReopenTicketMutation,
   useGetHealthQuery,
   useGetConfigQuery,
   useGetAccountQuery,

@@ -78,6 +78,11 @@ export const STATUS_BY_ERROR_CODE = {
   job_unavailable: 409,
   job_limit_reached: 409,
   courier_off_duty: 409,
+
+  // Chat and calls
+  group_full: 422,
+  call_in_progress: 409,
+  call_unavailable: 409,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;

@@ -25,11 +25,16 @@ export function getNewestFirstBounds({ cursor, limit }: PageQuery): { beforeId: 
   return { beforeId: cursor ?? MAX_UUID, rowLimit: limit + 1 };
 }
 
-/** Turns up to `limit + 1` rows into a page whose cursor is the last id. */
-export function toPage<Item extends { id: string }>(rows: Item[], limit: number): Page<Item> {
+/** Turns up to `limit + 1` rows into a page whose cursor is that of its last item. */
+export function toCursorPage<Item>(rows: Item[], limit: number, getCursor: (item: Item) => string): Page<Item> {
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
-  return { items, nextCursor: lastItem && rows.length > limit ? lastItem.id : null };
+  return { items, nextCursor: lastItem && rows.length > limit ? getCursor(lastItem) : null };
+}
+
+/** Turns up to `limit + 1` rows into a page whose cursor is the last id. */
+export function toPage<Item extends { id: string }>(rows: Item[], limit: number): Page<Item> {
+  return toCursorPage(rows, limit, ({ id }) => id);
 }
 
 /** A list that is bounded by a rule of its own and so fits one page. */

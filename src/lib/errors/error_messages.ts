@@ -88,6 +88,11 @@ const MESSAGE_BY_CODE: Record<AppErrorCode, string | MessageBuilder> = {
   job_unavailable: 'That delivery is no longer available.',
   job_limit_reached: 'You can carry two orders at a time. Finish one first.',
   courier_off_duty: 'Go on duty to take deliveries.',
+
+  // Chat and calls
+  group_full: ({ maxMemberCount }) => `A group holds up to ${maxMemberCount} people.`,
+  call_in_progress: "You're already on another call.",
+  call_unavailable: 'That call has ended.',
 };
 
 export function getErrorMessage(error: AppError, formatMoney: MoneyFormatter): string {

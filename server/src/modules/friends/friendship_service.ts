@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
 import { runTransaction, type TransactionContext } from '../../context/transaction.ts';
 import { createFieldError, createNotFoundError } from '../../http/api_error.ts';
+import { interruptCalls } from '../calls/call_ending.ts';
 import { lockUser } from '../users/user_queries.ts';
 import { assertUserVisible } from './friend_access.ts';
 import { matchPair } from './friend_conditions.ts';
@@ -83,6 +84,7 @@ export function blockUser(context: AppContext, blockerId: string, blockedId: str
   return changePair(context, blockerId, blockedId, async (transaction) => {
     await transaction.database.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
     await deleteFriendship(transaction, blockerId, blockedId);
+    await interruptCalls(transaction, blockerId, blockedId);
     await announceFriendChange(transaction, [blockerId]);
   });
 }

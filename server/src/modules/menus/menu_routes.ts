@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idParamsSchema } from '../../http/common_schemas.ts';
 import { defineRoute } from '../../http/route.ts';
 import { menuItemInputSchema, menuItemSchema } from './menu_schemas.ts';
-import { archiveMenuItem, createMenuItem, listMenuItems, updateMenuItem } from './menu_service.ts';
+import { archiveMenuItem, createMenuItem, getMenuItem, listMenuItems, updateMenuItem } from './menu_service.ts';
 
 export const menuRoutes = [
   defineRoute({
@@ -26,6 +26,16 @@ export const menuRoutes = [
     result: menuItemSchema,
     status: 201,
     handler: ({ context, caller, params, body }) => createMenuItem(context, caller, params.id, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/menu-items/:id',
+    operationId: 'getMenuItem',
+    summary: 'Get one menu item',
+    access: 'user',
+    params: idParamsSchema,
+    result: menuItemSchema,
+    handler: ({ context, caller, params }) => getMenuItem(context, caller, params.id),
   }),
   defineRoute({
     method: 'patch',

@@ -59,6 +59,13 @@ export async function createMenuItem(
   return toMenuItem(context.config, getOnlyRow(rows));
 }
 
+export async function getMenuItem(context: AppContext, actor: Actor, itemId: string): Promise<MenuItem> {
+  const [item] = await context.database.select().from(menuItems).where(eq(menuItems.id, itemId));
+  if (!item || item.archivedAt) throw createNotFoundError('Menu item', itemId);
+  await getVisibleVenue(context, actor, item.venueId);
+  return toMenuItem(context.config, item);
+}
+
 async function lockManagedItem(transaction: TransactionContext, actor: Actor, itemId: string): Promise<MenuItemRow> {
   const [item] = await transaction.database
     .select()

@@ -12,6 +12,7 @@ export const NOTIFICATION_KINDS = [
   'support',
   'message',
   'call',
+  'missed_call',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
@@ -27,4 +28,5 @@ export const CHANNEL_BY_KIND: Record<NotificationKind, PushData['channelId']> = 
   support: 'messages',
   message: 'messages',
   call: 'calls',
+  missed_call: 'messages',
 };

@@ -36,6 +36,9 @@ export const users = pgTable(
   },
   (table) => [
     index().using('gin', table.searchText.op('gin_trgm_ops')),
+    index('users_agent_index')
+      .on(table.id)
+      .where(sql`'agent' = any(${table.roles})`),
     check('users_wallet_balance_not_negative', sql`${table.walletBalance} >= 0`),
   ],
 );

@@ -5,6 +5,7 @@ import { scheduleJobs } from '../src/jobs/job_scheduler.ts';
 import { devDatabaseUrl, ensureDevDatabase } from './dev_database.ts';
 import { LOOPBACK_ADDRESS, startDevServer } from './dev_server.ts';
 import { seedEmptyDatabase } from './seed/seed_database.ts';
+import { simulateWorkers } from './simulator.ts';
 
 const DEFAULT_PORT = 3000;
 
@@ -26,5 +27,5 @@ const server = await startDevServer({
   config: { currencyCode: process.env.CURRENCY_CODE || 'USD' },
   prepareData: seedEmptyDatabase,
 });
-scheduleJobs(server.context, jobs);
+scheduleJobs(server.context, [...jobs, simulateWorkers]);
 console.log(`Tuckin API: ${server.url}`);

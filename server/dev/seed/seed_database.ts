@@ -1,10 +1,14 @@
 import { users } from '../../src/modules/users/user_tables.ts';
 import type { DevContext } from '../dev_context.ts';
 import { seedAccounts } from './seed_accounts.ts';
+import { seedOrderHistory } from './seed_order_history.ts';
 import { restoreSeedPhotos } from './seed_photos.ts';
+import { seedVenues } from './seed_venues.ts';
 
 export async function seedEmptyDatabase(context: DevContext): Promise<void> {
   await restoreSeedPhotos(context);
   if ((await context.database.$count(users)) > 0) return;
-  await seedAccounts(context);
+  const accounts = await seedAccounts(context);
+  const venues = await seedVenues(context, accounts);
+  await seedOrderHistory(context, accounts, venues);
 }

@@ -1,4 +1,5 @@
 import { addressModule } from './modules/addresses/address_module.ts';
+import { adminModule } from './modules/admin/admin_module.ts';
 import { authModule } from './modules/auth/auth_module.ts';
 import { callModule } from './modules/calls/call_module.ts';
 import { checkoutModule } from './modules/checkout/checkout_module.ts';
@@ -7,6 +8,7 @@ import { discoveryModule } from './modules/discovery/discovery_module.ts';
 import type { FeatureModule } from './modules/feature_module.ts';
 import { friendModule } from './modules/friends/friend_module.ts';
 import { createMediaModule } from './modules/media/media_module.ts';
+import { menuFileModule } from './modules/menu_files/menu_file_module.ts';
 import { menuModule } from './modules/menus/menu_module.ts';
 import { notificationModule } from './modules/notifications/notification_module.ts';
 import { orderModule } from './modules/orders/order_module.ts';
@@ -23,12 +25,14 @@ import { walletModule } from './modules/wallet/wallet_module.ts';
 
 const domainModules: FeatureModule[] = [
   addressModule,
+  adminModule,
   authModule,
   callModule,
   checkoutModule,
   courierModule,
   discoveryModule,
   friendModule,
+  menuFileModule,
   menuModule,
   messageModule,
   notificationModule,

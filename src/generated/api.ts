@@ -2,6 +2,7 @@ import { baseApi as api } from "@/lib/http/base_api";
 export const addTagTypes = [
   "realtime",
   "addresses",
+  "admin",
   "auth",
   "calls",
   "checkout",
@@ -71,6 +72,82 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["addresses"],
+      }),
+      getAdminOverview: build.query<
+        GetAdminOverviewApiResponse,
+        GetAdminOverviewApiArg
+      >({
+        query: () => ({ url: `/admin/overview` }),
+        providesTags: ["admin"],
+      }),
+      listAdminVenues: build.query<
+        ListAdminVenuesApiResponse,
+        ListAdminVenuesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/venues`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ["admin"],
+      }),
+      listVenueStaff: build.query<
+        ListVenueStaffApiResponse,
+        ListVenueStaffApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}/staff`,
+        }),
+        providesTags: ["admin"],
+      }),
+      addVenueStaff: build.mutation<
+        AddVenueStaffApiResponse,
+        AddVenueStaffApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}/staff/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["admin"],
+      }),
+      removeVenueStaff: build.mutation<
+        RemoveVenueStaffApiResponse,
+        RemoveVenueStaffApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}/staff/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["admin"],
+      }),
+      exportVenueSales: build.query<
+        ExportVenueSalesApiResponse,
+        ExportVenueSalesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/exports/venue-sales`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["admin"],
+      }),
+      exportCourierCash: build.query<
+        ExportCourierCashApiResponse,
+        ExportCourierCashApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/exports/courier-cash`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["admin"],
       }),
       createSession: build.mutation<
         CreateSessionApiResponse,
@@ -402,6 +479,30 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["friends"],
       }),
+      importMenu: build.mutation<ImportMenuApiResponse, ImportMenuApiArg>({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}/menu-imports`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            dryRun: queryArg.dryRun,
+          },
+        }),
+        invalidatesTags: ["menus"],
+      }),
+      exportMenu: build.query<ExportMenuApiResponse, ExportMenuApiArg>({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}/menu-export`,
+        }),
+        providesTags: ["menus"],
+      }),
+      getMenuTemplate: build.query<
+        GetMenuTemplateApiResponse,
+        GetMenuTemplateApiArg
+      >({
+        query: () => ({ url: `/menu-template` }),
+        providesTags: ["menus"],
+      }),
       getMenu: build.query<GetMenuApiResponse, GetMenuApiArg>({
         query: (queryArg) => ({
           url: `/venues/${encodeURIComponent(String(queryArg.id))}/menu`,
@@ -443,6 +544,28 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/menu-items/${encodeURIComponent(String(queryArg.id))}`,
           method: "DELETE",
+        }),
+        invalidatesTags: ["menus"],
+      }),
+      moveMenuEntry: build.mutation<
+        MoveMenuEntryApiResponse,
+        MoveMenuEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}/menu-moves`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["menus"],
+      }),
+      renameCategory: build.mutation<
+        RenameCategoryApiResponse,
+        RenameCategoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}/menu-categories`,
+          method: "PATCH",
+          body: queryArg.body,
         }),
         invalidatesTags: ["menus"],
       }),
@@ -952,6 +1075,47 @@ export type DeleteAddressApiResponse = unknown;
 export type DeleteAddressApiArg = {
   id: string;
 };
+export type GetAdminOverviewApiResponse =
+  /** status 200 Success */ AdminOverview;
+export type GetAdminOverviewApiArg = void;
+export type ListAdminVenuesApiResponse = /** status 200 Success */ {
+  items: AdminVenue[];
+  nextCursor: string | null;
+};
+export type ListAdminVenuesApiArg = {
+  cursor?: string;
+  limit?: number;
+  query?: string;
+};
+export type ListVenueStaffApiResponse = /** status 200 Success */ {
+  items: UserSummary[];
+  nextCursor: string | null;
+};
+export type ListVenueStaffApiArg = {
+  id: string;
+};
+export type AddVenueStaffApiResponse = unknown;
+export type AddVenueStaffApiArg = {
+  id: string;
+  userId: string;
+};
+export type RemoveVenueStaffApiResponse = unknown;
+export type RemoveVenueStaffApiArg = {
+  id: string;
+  userId: string;
+};
+export type ExportVenueSalesApiResponse =
+  /** status 200 A UTF-8 CSV file */ string;
+export type ExportVenueSalesApiArg = {
+  from: string;
+  to: string;
+};
+export type ExportCourierCashApiResponse =
+  /** status 200 A UTF-8 CSV file */ string;
+export type ExportCourierCashApiArg = {
+  from: string;
+  to: string;
+};
 export type CreateSessionApiResponse = /** status 200 Success */ {
   token: string;
   user: User;
@@ -1227,6 +1391,21 @@ export type UnblockUserApiResponse = unknown;
 export type UnblockUserApiArg = {
   userId: string;
 };
+export type ImportMenuApiResponse = /** status 200 Success */ MenuImport;
+export type ImportMenuApiArg = {
+  id: string;
+  dryRun?: boolean;
+  body: {
+    file: Blob;
+  };
+};
+export type ExportMenuApiResponse = /** status 200 A UTF-8 CSV file */ string;
+export type ExportMenuApiArg = {
+  id: string;
+};
+export type GetMenuTemplateApiResponse =
+  /** status 200 A UTF-8 CSV file */ string;
+export type GetMenuTemplateApiArg = void;
 export type GetMenuApiResponse = /** status 200 Success */ {
   items: MenuItem[];
 };
@@ -1242,6 +1421,8 @@ export type CreateMenuItemApiArg = {
     description?: string;
     price: number;
     allergens?: string[];
+    /** An upload of the caller; null removes the photo */
+    photoMediaId?: string | null;
     options?: {
       id?: string;
       name: string;
@@ -1269,6 +1450,8 @@ export type UpdateMenuItemApiArg = {
     description?: string;
     price?: number;
     allergens?: string[];
+    /** An upload of the caller; null removes the photo */
+    photoMediaId?: string | null;
     options?: {
       id?: string;
       name: string;
@@ -1286,6 +1469,24 @@ export type UpdateMenuItemApiArg = {
 export type ArchiveMenuItemApiResponse = unknown;
 export type ArchiveMenuItemApiArg = {
   id: string;
+};
+export type MoveMenuEntryApiResponse = unknown;
+export type MoveMenuEntryApiArg = {
+  id: string;
+  body: {
+    category: string;
+    /** Moves this item within the category, instead of the category itself */
+    itemId?: string;
+    direction: "up" | "down";
+  };
+};
+export type RenameCategoryApiResponse = unknown;
+export type RenameCategoryApiArg = {
+  id: string;
+  body: {
+    category: string;
+    newName: string;
+  };
 };
 export type ListMessagesApiResponse = /** status 200 Success */ {
   items: Message[];
@@ -1618,6 +1819,8 @@ export type UpdateVenueApiArg = {
     seatCapacity?: number;
     staffIds?: string[];
     isPublished?: boolean;
+    /** An upload of the caller; null removes the cover */
+    coverMediaId?: string | null;
     isPaused?: boolean;
     /** With `isPaused`: when the pause ends by itself */
     pausedUntil?: string | null;
@@ -1695,6 +1898,17 @@ export type ErrorCode =
   | "file_type_unsupported"
   | "range_not_satisfiable"
   | "file_damaged"
+  | "menu_file_too_large"
+  | "menu_file_not_utf8"
+  | "menu_file_missing_columns"
+  | "menu_file_repeated_column"
+  | "menu_file_invalid_rows"
+  | "bookings_not_accepted"
+  | "booking_full"
+  | "booking_discount_changed"
+  | "booking_cancellation_closed"
+  | "booking_time_unavailable"
+  | "booking_guest_limit_reached"
   | "venue_closed"
   | "item_unavailable"
   | "option_unavailable"
@@ -2078,6 +2292,24 @@ export type Problem = {
     [key: string]: string | number;
   };
 };
+export type AdminOverview = {
+  publishedVenueCount: number;
+  today: {
+    orderCount: number;
+    sales: number;
+  };
+};
+export type VenueType = "restaurant" | "grocery";
+export type AdminVenue = {
+  id: string;
+  name: string;
+  type: VenueType;
+  cuisines: string[];
+  areaName: string;
+  coverThumbnailUrl: string | null;
+  isPublished: boolean;
+  staffCount: number;
+};
 export type Role = "staff" | "courier" | "agent" | "admin";
 export type Level = "silver" | "gold" | "platinum";
 export type User = {
@@ -2146,7 +2378,6 @@ export type Payment = {
   deadlineAt: string | null;
   createdAt: string;
 };
-export type VenueType = "restaurant" | "grocery";
 export type OrderVenue = {
   id: string;
   name: string;
@@ -2425,6 +2656,49 @@ export type Friendship = {
   status: "pending" | "accepted";
   requestedBy: string;
 };
+export type MenuRowError = {
+  /** As a spreadsheet numbers it, from 1 */
+  row: number;
+  column:
+    | (
+        | "category"
+        | "name"
+        | "price"
+        | "description"
+        | "available"
+        | "allergens"
+        | "options"
+      )
+    | null;
+  code:
+    | "missing_value"
+    | "invalid_value"
+    | "invalid_price"
+    | "ambiguous_price"
+    | "invalid_availability"
+    | "invalid_options"
+    | "duplicate_item"
+    | "misaligned_row"
+    | "unclosed_quote";
+  /** The start of the refused cell */
+  value: string;
+};
+export type MenuImport = {
+  createdCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+  errorCount: number;
+  /** The first 100 */
+  errors: MenuRowError[];
+  ignoredColumns: string[];
+  /** The first 100 */
+  changes: {
+    category: string;
+    name: string;
+    price: number;
+    isNew: boolean;
+  }[];
+};
 export type MenuOption = {
   id: string;
   name: string;
@@ -2635,6 +2909,13 @@ export const {
   useCreateAddressMutation,
   useReplaceAddressMutation,
   useDeleteAddressMutation,
+  useGetAdminOverviewQuery,
+  useListAdminVenuesQuery,
+  useListVenueStaffQuery,
+  useAddVenueStaffMutation,
+  useRemoveVenueStaffMutation,
+  useExportVenueSalesQuery,
+  useExportCourierCashQuery,
   useCreateSessionMutation,
   useDeleteSessionMutation,
   useStartCallMutation,
@@ -2669,11 +2950,16 @@ export const {
   useListBlockedUsersQuery,
   useBlockUserMutation,
   useUnblockUserMutation,
+  useImportMenuMutation,
+  useExportMenuQuery,
+  useGetMenuTemplateQuery,
   useGetMenuQuery,
   useCreateMenuItemMutation,
   useGetMenuItemQuery,
   useUpdateMenuItemMutation,
   useArchiveMenuItemMutation,
+  useMoveMenuEntryMutation,
+  useRenameCategoryMutation,
   useListMessagesQuery,
   useSendMessageMutation,
   useMarkRoomReadMutation,

@@ -17,6 +17,10 @@ export const instantInputSchema = z.iso
   .transform((isoText) => new Date(isoText))
   .pipe(z.date().min(new Date('1970-01-01')).max(new Date('9999-01-01')));
 
+export const calendarDateSchema = z.iso
+  .date()
+  .refine((date) => date >= '1970' && date < '9999', 'Expected a year from 1970 to 9998');
+
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 export const positionSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });

@@ -26,6 +26,21 @@ export const STATUS_BY_ERROR_CODE = {
   range_not_satisfiable: 416,
   file_damaged: 422,
 
+  // Menu files
+  menu_file_too_large: 413,
+  menu_file_not_utf8: 422,
+  menu_file_missing_columns: 422,
+  menu_file_repeated_column: 422,
+  menu_file_invalid_rows: 422,
+
+  // Bookings
+  bookings_not_accepted: 409,
+  booking_full: 409,
+  booking_discount_changed: 409,
+  booking_cancellation_closed: 409,
+  booking_time_unavailable: 422,
+  booking_guest_limit_reached: 422,
+
   // Checkout
   venue_closed: 409,
   item_unavailable: 409,

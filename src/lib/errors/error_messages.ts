@@ -33,6 +33,21 @@ const MESSAGE_BY_CODE: Record<AppErrorCode, string | MessageBuilder> = {
   range_not_satisfiable: "That file couldn't be loaded.",
   file_damaged: "That file is damaged and can't be opened. Choose another.",
 
+  // Menu files
+  menu_file_too_large: 'A menu file can have up to 10,000 rows and 5 MB. Split it and import the parts.',
+  menu_file_not_utf8: "That isn't a UTF-8 CSV file. In your spreadsheet, save it as “CSV UTF-8”.",
+  menu_file_missing_columns: ({ columns }) => `The heading row is missing: ${columns}.`,
+  menu_file_repeated_column: ({ column }) => `The file has more than one ${column} column. Keep one.`,
+  menu_file_invalid_rows: 'Some rows need fixing, so nothing was imported.',
+
+  // Bookings
+  bookings_not_accepted: "This place doesn't take table bookings.",
+  booking_full: 'Those seats have just been taken. Try another time.',
+  booking_discount_changed: ({ discountPct }) => `The discount is now ${discountPct}%. Book again if that suits you.`,
+  booking_cancellation_closed: 'A booking can be cancelled until 2 hours before it starts.',
+  booking_time_unavailable: 'Choose a time in the next 30 days when this place is open.',
+  booking_guest_limit_reached: "There aren't enough seats at this table for that many friends.",
+
   // Checkout
   venue_closed: "This place isn't taking orders right now. You can schedule for later.",
   item_unavailable: ({ itemName = 'An item in your cart' }) => `${itemName} is sold out. Remove it to carry on.`,

@@ -1,5 +1,3 @@
-import { tz } from '@date-fns/tz';
-import { startOfDay } from 'date-fns';
 import { and, count, eq, gte, inArray, isNull, sql } from 'drizzle-orm';
 import { getDistance } from 'geolib';
 import type { AppContext } from '../../context/app_context.ts';
@@ -10,8 +8,10 @@ import type { Position } from '../../http/common_schemas.ts';
 import { getPublicMediaUrl } from '../media/media_urls.ts';
 import { calculateCashDue, toOrder } from '../orders/order_access.ts';
 import { listOrderRecords } from '../orders/order_queries.ts';
+import { cashCollectedSum } from '../orders/order_sums.ts';
 import { orders } from '../orders/order_tables.ts';
 import { IN_KITCHEN_STATUSES } from '../orders/order_transitions.ts';
+import { getDayBounds, toCalendarDate } from '../system/calendar.ts';
 import { venues } from '../venues/venue_tables.ts';
 import type { CourierJobs, JobOffer } from './courier_schemas.ts';
 import { findOnDutyPosition, JOB_RADIUS_METERS } from './courier_status_service.ts';
@@ -52,10 +52,7 @@ const prepareDayTotalsQuery = definePreparedQuery((database) =>
   database
     .select({
       deliveryCount: count(),
-      cashCollected:
-        sql`coalesce(sum(${orders.total} - ${orders.walletUsed}) filter (where ${orders.paymentMethod} = 'cash'), 0)`.mapWith(
-          Number,
-        ),
+      cashCollected: cashCollectedSum,
     })
     .from(orders)
     .where(
@@ -86,7 +83,8 @@ async function listJobOffers({ database, config }: AppContext, position: Positio
 export async function getCourierJobs(context: AppContext, courier: Actor): Promise<CourierJobs> {
   const position = await findOnDutyPosition(context, courier.id);
   const records = await listOrderRecords(context, 'courierQueue', courier.id);
-  const dayStart = new Date(startOfDay(context.clock.getNow(), { in: tz(context.config.timeZone) }));
+  const { timeZone } = context.config;
+  const { start: dayStart } = getDayBounds(toCalendarDate(context.clock.getNow(), timeZone), timeZone);
   return {
     isOnDuty: position !== undefined,
     canTakeJob: position !== undefined && records.length < MAX_ASSIGNED_ORDER_COUNT,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idParamsSchema } from '../../http/common_schemas.ts';
+import { FILE_UPLOAD_OPEN_API } from '../../http/multipart.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { deliverFile } from './file_delivery.ts';
 import { authorizeFileRequest, type MediaAccessRules } from './media_access.ts';
@@ -7,11 +8,6 @@ import { PHOTO_CONTENT_TYPE } from './media_rules.ts';
 import { mediaFileParamsSchema, mediaPurposeSchema, mediaSchema, mediaSignatureSchema } from './media_schemas.ts';
 import { receiveFile } from './upload_reception.ts';
 import { storePoster, storeUpload } from './upload_service.ts';
-
-const fileRequestBody = {
-  required: true,
-  content: { 'multipart/form-data': { schema: z.object({ file: z.file() }) } },
-};
 
 export function createMediaRoutes(accessRules: MediaAccessRules): Route[] {
   return [
@@ -25,7 +21,7 @@ export function createMediaRoutes(accessRules: MediaAccessRules): Route[] {
       query: z.object({ purpose: mediaPurposeSchema.optional() }),
       result: mediaSchema,
       status: 201,
-      openApi: { requestBody: fileRequestBody },
+      openApi: FILE_UPLOAD_OPEN_API,
       handler: (call) =>
         receiveFile(call, (file) => storeUpload(call.context, { uploaderId: call.caller.id, ...call.query }, file)),
     }),
@@ -38,7 +34,7 @@ export function createMediaRoutes(accessRules: MediaAccessRules): Route[] {
       rateLimit: 'upload',
       params: idParamsSchema,
       result: mediaSchema,
-      openApi: { requestBody: fileRequestBody },
+      openApi: FILE_UPLOAD_OPEN_API,
       handler: (call) => receiveFile(call, (file) => storePoster(call.context, call.caller.id, call.params.id, file)),
     }),
     defineRoute({

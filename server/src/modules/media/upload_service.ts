@@ -4,13 +4,14 @@ import type { AppContext } from '../../context/app_context.ts';
 import { createId } from '../../db/columns.ts';
 import { getOnlyRow } from '../../db/query_helpers.ts';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/api_error.ts';
+import { isSystemError } from '../../http/multipart.ts';
 import { matchPendingUpload } from './media_attachment.ts';
 import { createDamagedFileError, PHOTO_CONTENT_TYPE, VIDEO_PURPOSES } from './media_rules.ts';
 import type { Media } from './media_schemas.ts';
 import { media, type MediaPurpose, type MediaRow } from './media_tables.ts';
 import { toMedia } from './media_urls.ts';
 import type { ConvertedPhoto } from './photo_conversion.ts';
-import { isSystemError, type ReceivedFile } from './upload_reception.ts';
+import type { ReceivedFile } from './upload_reception.ts';
 
 const UNATTACHED_LIFETIME_HOURS = 24;
 

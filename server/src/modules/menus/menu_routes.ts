@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { idParamsSchema } from '../../http/common_schemas.ts';
 import { defineRoute } from '../../http/route.ts';
-import { menuItemInputSchema, menuItemSchema } from './menu_schemas.ts';
+import { moveMenuEntry, renameCategory } from './menu_layout_service.ts';
+import { categoryRenamingSchema, menuItemInputSchema, menuItemSchema, menuMoveSchema } from './menu_schemas.ts';
 import { archiveMenuItem, createMenuItem, getMenuItem, listMenuItems, updateMenuItem } from './menu_service.ts';
 
 export const menuRoutes = [
@@ -56,5 +57,25 @@ export const menuRoutes = [
     access: ['staff', 'admin'],
     params: idParamsSchema,
     handler: ({ context, caller, params }) => archiveMenuItem(context, caller, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/venues/:id/menu-moves',
+    operationId: 'moveMenuEntry',
+    summary: 'Move a category or an item one step',
+    access: ['staff', 'admin'],
+    params: idParamsSchema,
+    body: menuMoveSchema,
+    handler: ({ context, caller, params, body }) => moveMenuEntry(context, caller, params.id, body),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/venues/:id/menu-categories',
+    operationId: 'renameCategory',
+    summary: 'Rename a category; the name of another category merges the two',
+    access: ['staff', 'admin'],
+    params: idParamsSchema,
+    body: categoryRenamingSchema,
+    handler: ({ context, caller, params, body }) => renameCategory(context, caller, params.id, body),
   }),
 ];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amountSchema, createTextSchema } from '../../http/common_schemas.ts';
+import { amountSchema, createTextSchema, idSchema } from '../../http/common_schemas.ts';
 
 export const MAX_OPTION_COUNT = 100;
 
@@ -57,9 +57,24 @@ export const menuItemInputSchema = z.object({
   name: createTextSchema(120).min(1),
   description: createTextSchema(500).optional(),
   price: amountSchema,
-  allergens: z.array(createTextSchema(40).min(1)).max(20).optional(),
+  allergens: z
+    .array(createTextSchema(40).regex(/^[^,;]+$/, 'Expected one allergen, without a comma or semicolon'))
+    .max(20)
+    .optional(),
+  photoMediaId: idSchema.nullable().optional().describe('An upload of the caller; null removes the photo'),
   options: z.array(optionInputSchema).max(MAX_OPTION_COUNT).optional(),
   optionGroups: z.array(optionGroupInputSchema).max(20).optional(),
   available: z.boolean().optional(),
 });
 export type MenuItemInput = z.infer<typeof menuItemInputSchema>;
+
+const categorySchema = menuItemInputSchema.shape.category;
+
+export const menuMoveSchema = z.object({
+  category: categorySchema,
+  itemId: idSchema.optional().describe('Moves this item within the category, instead of the category itself'),
+  direction: z.enum(['up', 'down']),
+});
+export type MenuMove = z.infer<typeof menuMoveSchema>;
+
+export const categoryRenamingSchema = z.object({ category: categorySchema, newName: categorySchema });

@@ -1,10 +1,11 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { AppConfig } from '../../context/app_config.ts';
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
 import { runTransaction, type TransactionContext } from '../../context/transaction.ts';
 import { definePreparedQuery, getOnlyRow } from '../../db/query_helpers.ts';
 import { createNotFoundError } from '../../http/api_error.ts';
+import { replaceMedia } from '../media/media_attachment.ts';
 import { getPublicMediaUrl } from '../media/media_urls.ts';
 import { getManagedVenue, getVisibleVenue } from '../venues/venue_access.ts';
 import { buildOptions } from './menu_options.ts';
@@ -40,23 +41,44 @@ export async function listMenuItems(context: AppContext, actor: Actor, venueId: 
   return [...itemsByCategory.values()].flat();
 }
 
-export async function createMenuItem(
+export function selectNextSortIndex(venueId: string): SQL {
+  return sql`(select coalesce(max(sort_index) + 1, 0) from ${menuItems} where venue_id = ${venueId})`;
+}
+
+function replaceItemPhoto(
+  transaction: TransactionContext,
+  actor: Actor,
+  previousMediaId: string | null,
+  mediaId?: string | null,
+): Promise<void> {
+  return replaceMedia(transaction, previousMediaId, {
+    mediaId,
+    uploaderId: actor.id,
+    purpose: 'menu',
+    field: 'photoMediaId',
+  });
+}
+
+export function createMenuItem(
   context: AppContext,
   actor: Actor,
   venueId: string,
   input: MenuItemInput,
 ): Promise<MenuItem> {
-  await getManagedVenue(context, actor, venueId);
-  const rows = await context.database
-    .insert(menuItems)
-    .values({
-      ...input,
-      venueId,
-      options: buildOptions(input.options ?? [], input.optionGroups ?? [], []),
-      sortIndex: sql`(select coalesce(max(sort_index) + 1, 0) from ${menuItems} where venue_id = ${venueId})`,
-    })
-    .returning();
-  return toMenuItem(context.config, getOnlyRow(rows));
+  return runTransaction(context, async (transaction) => {
+    await getManagedVenue(transaction, actor, venueId);
+    await replaceItemPhoto(transaction, actor, null, input.photoMediaId);
+    const rows = await transaction.database
+      .insert(menuItems)
+      .values({
+        ...input,
+        venueId,
+        options: buildOptions(input.options ?? [], input.optionGroups ?? [], []),
+        sortIndex: selectNextSortIndex(venueId),
+      })
+      .returning();
+    return toMenuItem(context.config, getOnlyRow(rows));
+  });
 }
 
 export async function getMenuItem(context: AppContext, actor: Actor, itemId: string): Promise<MenuItem> {
@@ -85,6 +107,7 @@ export function updateMenuItem(
 ): Promise<MenuItem> {
   return runTransaction(context, async (transaction) => {
     const item = await lockManagedItem(transaction, actor, itemId);
+    await replaceItemPhoto(transaction, actor, item.photoMediaId, changes.photoMediaId);
     const options = buildOptions(
       changes.options ?? item.options,
       changes.optionGroups ?? item.optionGroups,

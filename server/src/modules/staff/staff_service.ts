@@ -1,6 +1,7 @@
 import { and, count, eq, gte, inArray, lte, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
 import { definePreparedQuery } from '../../db/query_helpers.ts';
+import { salesSum } from '../orders/order_sums.ts';
 import { orders } from '../orders/order_tables.ts';
 import { COMPLETED_STATUSES } from '../orders/order_transitions.ts';
 import { venues } from '../venues/venue_tables.ts';
@@ -14,7 +15,7 @@ const prepareStaffVenueQuery = definePreparedQuery((database) => {
   const today = database
     .select({
       orderCount: count().as('order_count'),
-      sales: sql`coalesce(sum(${orders.subtotal} - ${orders.discount}), 0)`.mapWith(Number).as('sales'),
+      sales: salesSum.as('sales'),
     })
     .from(orders)
     .where(

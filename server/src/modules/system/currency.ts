@@ -7,3 +7,8 @@ export function getMinorUnitDigits(currencyCode: string): number {
   const format = new Intl.NumberFormat('en', { style: 'currency', currency: currencyCode });
   return format.resolvedOptions().maximumFractionDigits ?? 0;
 }
+
+/** Writes minor units as a plain decimal, such as `16.99`. */
+export function formatMajorUnits(amount: number, minorUnitDigits: number): string {
+  return (amount / 10 ** minorUnitDigits).toFixed(minorUnitDigits);
+}

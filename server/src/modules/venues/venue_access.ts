@@ -1,7 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
-import { definePreparedQuery } from '../../db/query_helpers.ts';
+import type { TransactionContext } from '../../context/transaction.ts';
+import { definePreparedQuery, getOnlyRow } from '../../db/query_helpers.ts';
 import { ApiError, createNotFoundError } from '../../http/api_error.ts';
 import { venues, type VenueRow } from './venue_tables.ts';
 
@@ -33,4 +34,9 @@ export async function getManagedVenue(context: AppContext, actor: Actor, venueId
   if (!canManageVenue(actor, venue))
     throw new ApiError('forbidden', `User ${actor.id} is not staff of venue ${venueId}`);
   return venue;
+}
+
+/** Serialises the transactions that change a venue's cover, menu or bookings. */
+export async function lockVenue({ database }: TransactionContext, venueId: string): Promise<VenueRow> {
+  return getOnlyRow(await database.select().from(venues).where(eq(venues.id, venueId)).for('no key update'));
 }

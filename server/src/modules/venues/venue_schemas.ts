@@ -76,6 +76,7 @@ export const venueInputSchema = positionSchema.extend({
 export type VenueInput = z.infer<typeof venueInputSchema>;
 
 export const venueChangesSchema = venueInputSchema.partial().extend({
+  coverMediaId: idSchema.nullable().optional().describe('An upload of the caller; null removes the cover'),
   isPaused: z.boolean().optional(),
   pausedUntil: instantInputSchema.nullable().optional().describe('With `isPaused`: when the pause ends by itself'),
 });

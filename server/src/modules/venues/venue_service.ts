@@ -1,9 +1,11 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
+import { runTransaction } from '../../context/transaction.ts';
 import { createId } from '../../db/columns.ts';
 import { definePreparedQuery } from '../../db/query_helpers.ts';
 import { ApiError, createFieldError } from '../../http/api_error.ts';
+import { replaceMedia } from '../media/media_attachment.ts';
 import { getPublicMediaUrl } from '../media/media_urls.ts';
 import { users } from '../users/user_tables.ts';
 import {
@@ -13,7 +15,7 @@ import {
   toWeekMinuteRanges,
   type OpeningInterval,
 } from './opening_hours.ts';
-import { canManageVenue, getManagedVenue, getVisibleVenue } from './venue_access.ts';
+import { canManageVenue, getManagedVenue, getVisibleVenue, lockVenue } from './venue_access.ts';
 import type { Venue, VenueChanges, VenueInput } from './venue_schemas.ts';
 import { favoriteVenues, venues, type VenueRow } from './venue_tables.ts';
 
@@ -91,16 +93,25 @@ export async function updateVenue(
   }
   await assertUsersExist(context, changes.staffIds);
 
-  await context.database
-    .update(venues)
-    .set({
-      id: venueId,
-      // Switching the pause discards the end time of the previous one.
-      pausedUntil: changes.isPaused === undefined ? undefined : null,
-      ...changes,
-      openWeekMinutes: changes.openingHours && formatOpenWeekMinutes(changes.openingHours),
-    })
-    .where(eq(venues.id, venueId));
+  await runTransaction(context, async (transaction) => {
+    const { coverMediaId } = await lockVenue(transaction, venueId);
+    await replaceMedia(transaction, coverMediaId, {
+      mediaId: changes.coverMediaId,
+      uploaderId: actor.id,
+      purpose: 'venue',
+      field: 'coverMediaId',
+    });
+    await transaction.database
+      .update(venues)
+      .set({
+        id: venueId,
+        // Switching the pause discards the end time of the previous one.
+        pausedUntil: changes.isPaused === undefined ? undefined : null,
+        ...changes,
+        openWeekMinutes: changes.openingHours && formatOpenWeekMinutes(changes.openingHours),
+      })
+      .where(eq(venues.id, venueId));
+  });
   return getVenue(context, actor, venueId);
 }
 

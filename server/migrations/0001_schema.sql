@@ -98,6 +98,14 @@ CREATE TABLE "menu_items" (
 	"search_text" text GENERATED ALWAYS AS (to_search_text(array["menu_items"."name"])) STORED
 );
 --> statement-breakpoint
+CREATE TABLE "map_positions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"earth_point" "cube" GENERATED ALWAYS AS (to_earth_point("map_positions"."lat", "map_positions"."lng")) STORED
+);
+--> statement-breakpoint
 CREATE TABLE "devices" (
 	"push_token" text PRIMARY KEY NOT NULL,
 	"session_id" uuid NOT NULL
@@ -211,6 +219,26 @@ CREATE TABLE "refunds" (
 	CONSTRAINT "refunds_pending_is_retried" CHECK (("refunds"."status" = 'pending') = ("refunds"."next_attempt_at" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"media_id" uuid NOT NULL,
+	"caption" text DEFAULT '' NOT NULL,
+	"venue_id" uuid,
+	"dishes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	CONSTRAINT "posts_only_stories_expire" CHECK (("posts"."kind" = 'story') = ("posts"."expires_at" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "story_views" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"post_id" uuid NOT NULL,
+	"viewer_id" uuid NOT NULL,
+	"viewed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "promotion_redemptions" (
 	"order_id" uuid PRIMARY KEY NOT NULL,
 	"promotion_id" uuid NOT NULL,
@@ -244,6 +272,19 @@ CREATE TABLE "referrals" (
 	"code" text NOT NULL,
 	"status" text NOT NULL,
 	"invitee_subject_hash" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"reported_user_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"excerpt" text,
+	"media_id" uuid,
+	"status" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "messages" (
@@ -280,6 +321,20 @@ CREATE TABLE "rooms" (
 	"last_sequence" integer DEFAULT 0 NOT NULL,
 	"activity_id" uuid NOT NULL,
 	CONSTRAINT "rooms_pair_key_unique" UNIQUE("pair_key")
+);
+--> statement-breakpoint
+CREATE TABLE "student_claims" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"media_id" uuid,
+	"name" text NOT NULL,
+	"school" text NOT NULL,
+	"expiry" date NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"reason" text,
+	"reviewer_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "order_escalations" (
@@ -396,6 +451,7 @@ ALTER TABLE "friendships" ADD CONSTRAINT "friendships_user_b_users_id_fk" FOREIG
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "map_positions" ADD CONSTRAINT "map_positions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_status_changes" ADD CONSTRAINT "order_status_changes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -408,17 +464,26 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_orders_id_fk" FOREIGN K
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_settled_by_id_users_id_fk" FOREIGN KEY ("settled_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "story_views" ADD CONSTRAINT "story_views_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "story_views" ADD CONSTRAINT "story_views_viewer_id_users_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promotion_redemptions" ADD CONSTRAINT "promotion_redemptions_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promotion_redemptions" ADD CONSTRAINT "promotion_redemptions_promotion_id_promotions_id_fk" FOREIGN KEY ("promotion_id") REFERENCES "public"."promotions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promotion_redemptions" ADD CONSTRAINT "promotion_redemptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promotions" ADD CONSTRAINT "promotions_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_user_id_users_id_fk" FOREIGN KEY ("reported_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "student_claims" ADD CONSTRAINT "student_claims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "student_claims" ADD CONSTRAINT "student_claims_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_escalations" ADD CONSTRAINT "order_escalations_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -441,6 +506,8 @@ CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--
 CREATE INDEX "media_expires_at_index" ON "media" USING btree ("expires_at") WHERE "media"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "menu_items_venue_id_sort_index_index" ON "menu_items" USING btree ("venue_id","sort_index");--> statement-breakpoint
 CREATE INDEX "menu_items_search_index" ON "menu_items" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "map_positions_earth_point_index" ON "map_positions" USING gist ("earth_point");--> statement-breakpoint
+CREATE INDEX "map_positions_expires_at_index" ON "map_positions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "devices_session_id_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_id_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_deduplication_key_index" ON "notifications" USING btree ("user_id","deduplication_key");--> statement-breakpoint
@@ -457,11 +524,22 @@ CREATE UNIQUE INDEX "payments_one_open_per_user" ON "payments" USING btree ("use
 CREATE UNIQUE INDEX "payments_one_per_capture" ON "payments" USING btree ("capture_id") WHERE "payments"."capture_id" is not null;--> statement-breakpoint
 CREATE INDEX "refunds_payment_id_index" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "refunds_next_attempt_at_index" ON "refunds" USING btree ("next_attempt_at") WHERE "refunds"."next_attempt_at" is not null;--> statement-breakpoint
+CREATE INDEX "posts_user_id_kind_id_index" ON "posts" USING btree ("user_id","kind","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "posts_media_id_index" ON "posts" USING btree ("media_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "story_views_post_id_viewer_id_index" ON "story_views" USING btree ("post_id","viewer_id");--> statement-breakpoint
+CREATE INDEX "story_views_viewer_id_index" ON "story_views" USING btree ("viewer_id");--> statement-breakpoint
 CREATE INDEX "promotion_redemptions_user_id_promotion_id_index" ON "promotion_redemptions" USING btree ("user_id","promotion_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "referrals_one_reward_per_subject" ON "referrals" USING btree ("invitee_subject_hash") WHERE "referrals"."status" = 'rewarded';--> statement-breakpoint
+CREATE INDEX "reports_status_id_index" ON "reports" USING btree ("status","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_open_once" ON "reports" USING btree ("reporter_id","target_id") WHERE "reports"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "messages_media_id_index" ON "messages" USING btree ("media_id") WHERE "messages"."media_id" is not null;--> statement-breakpoint
 CREATE INDEX "room_members_user_id_index" ON "room_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "student_claims_user_id_id_index" ON "student_claims" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "student_claims_status_id_index" ON "student_claims" USING btree ("status","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "student_claims_pending_once" ON "student_claims" USING btree ("user_id") WHERE "student_claims"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "support_tickets_status_closed_at_index" ON "support_tickets" USING btree ("status","closed_at");--> statement-breakpoint
+CREATE INDEX "users_referred_by_index" ON "users" USING btree ("referred_by");--> statement-breakpoint
+CREATE INDEX "users_roles_index" ON "users" USING gin ("roles");--> statement-breakpoint
 CREATE INDEX "users_search_text_index" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_agent_index" ON "users" USING btree ("id") WHERE 'agent' = any("users"."roles");--> statement-breakpoint
 CREATE INDEX "venues_earth_point_index" ON "venues" USING gist ("earth_point");--> statement-breakpoint

@@ -10,13 +10,17 @@ import { friendModule } from './modules/friends/friend_module.ts';
 import { createMediaModule } from './modules/media/media_module.ts';
 import { menuFileModule } from './modules/menu_files/menu_file_module.ts';
 import { menuModule } from './modules/menus/menu_module.ts';
+import { nearbyModule } from './modules/nearby/nearby_module.ts';
 import { notificationModule } from './modules/notifications/notification_module.ts';
 import { orderModule } from './modules/orders/order_module.ts';
+import { postModule } from './modules/posts/post_module.ts';
 import { promotionModule } from './modules/promotions/promotion_module.ts';
 import { referralModule } from './modules/referrals/referral_module.ts';
 import { refundModule } from './modules/refunds/refund_module.ts';
+import { reportModule } from './modules/reports/report_module.ts';
 import { messageModule, roomModule } from './modules/rooms/room_module.ts';
 import { staffModule } from './modules/staff/staff_module.ts';
+import { studentModule } from './modules/students/student_module.ts';
 import { supportModule } from './modules/support/support_module.ts';
 import { systemModule } from './modules/system/system_module.ts';
 import { userModule } from './modules/users/user_module.ts';
@@ -35,13 +39,17 @@ const domainModules: FeatureModule[] = [
   menuFileModule,
   menuModule,
   messageModule,
+  nearbyModule,
   notificationModule,
   orderModule,
+  postModule,
   promotionModule,
   referralModule,
   refundModule,
+  reportModule,
   roomModule,
   staffModule,
+  studentModule,
   supportModule,
   systemModule,
   userModule,

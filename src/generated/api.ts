@@ -13,12 +13,16 @@ export const addTagTypes = [
   "friends",
   "menus",
   "messages",
+  "nearby",
   "notifications",
+  "posts",
   "promotions",
   "referrals",
   "refunds",
+  "reports",
   "rooms",
   "staff",
+  "students",
   "support",
   "system",
   "users",
@@ -479,6 +483,29 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["friends"],
       }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["friends"],
+      }),
+      searchPeople: build.query<SearchPeopleApiResponse, SearchPeopleApiArg>({
+        query: (queryArg) => ({
+          url: `/users/search`,
+          params: {
+            query: queryArg.query,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["friends"],
+      }),
+      listFriendSuggestions: build.query<
+        ListFriendSuggestionsApiResponse,
+        ListFriendSuggestionsApiArg
+      >({
+        query: () => ({ url: `/friend-suggestions` }),
+        providesTags: ["friends"],
+      }),
       importMenu: build.mutation<ImportMenuApiResponse, ImportMenuApiArg>({
         query: (queryArg) => ({
           url: `/venues/${encodeURIComponent(String(queryArg.id))}/menu-imports`,
@@ -598,6 +625,32 @@ const injectedRtkApi = api
           invalidatesTags: ["messages"],
         },
       ),
+      updateLocation: build.mutation<
+        UpdateLocationApiResponse,
+        UpdateLocationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/location`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["nearby"],
+      }),
+      listNearbyUsers: build.query<
+        ListNearbyUsersApiResponse,
+        ListNearbyUsersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/nearby`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["nearby"],
+      }),
       registerDevice: build.mutation<
         RegisterDeviceApiResponse,
         RegisterDeviceApiArg
@@ -681,6 +734,103 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ["orders"],
+      }),
+      createPost: build.mutation<CreatePostApiResponse, CreatePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["posts"],
+      }),
+      getPost: build.query<GetPostApiResponse, GetPostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["posts"],
+      }),
+      deletePost: build.mutation<DeletePostApiResponse, DeletePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["posts"],
+      }),
+      getDishOffer: build.query<GetDishOfferApiResponse, GetDishOfferApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.id))}/dishes`,
+        }),
+        providesTags: ["posts"],
+      }),
+      listGalleryPosts: build.query<
+        ListGalleryPostsApiResponse,
+        ListGalleryPostsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/posts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["posts"],
+      }),
+      listFriendPicks: build.query<
+        ListFriendPicksApiResponse,
+        ListFriendPicksApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/friend-picks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            venueId: queryArg.venueId,
+          },
+        }),
+        providesTags: ["posts"],
+      }),
+      listStories: build.query<ListStoriesApiResponse, ListStoriesApiArg>({
+        query: (queryArg) => ({
+          url: `/stories`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            userId: queryArg.userId,
+          },
+        }),
+        providesTags: ["posts"],
+      }),
+      listStoryAuthors: build.query<
+        ListStoryAuthorsApiResponse,
+        ListStoryAuthorsApiArg
+      >({
+        query: () => ({ url: `/story-authors` }),
+        providesTags: ["posts"],
+      }),
+      recordStoryView: build.mutation<
+        RecordStoryViewApiResponse,
+        RecordStoryViewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stories/${encodeURIComponent(String(queryArg.id))}/views`,
+          method: "POST",
+        }),
+        invalidatesTags: ["posts"],
+      }),
+      listStoryViews: build.query<
+        ListStoryViewsApiResponse,
+        ListStoryViewsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stories/${encodeURIComponent(String(queryArg.id))}/views`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["posts"],
       }),
       listPromotions: build.query<
         ListPromotionsApiResponse,
@@ -786,6 +936,16 @@ const injectedRtkApi = api
           invalidatesTags: ["refunds"],
         },
       ),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["reports"],
+        },
+      ),
       listRooms: build.query<ListRoomsApiResponse, ListRoomsApiArg>({
         query: (queryArg) => ({
           url: `/rooms`,
@@ -849,6 +1009,59 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/me/venues` }),
         providesTags: ["staff"],
+      }),
+      scanStudentCard: build.mutation<
+        ScanStudentCardApiResponse,
+        ScanStudentCardApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/student-claims/scan`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["students"],
+      }),
+      submitStudentClaim: build.mutation<
+        SubmitStudentClaimApiResponse,
+        SubmitStudentClaimApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/student-claims`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["students"],
+      }),
+      listPendingClaims: build.query<
+        ListPendingClaimsApiResponse,
+        ListPendingClaimsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/student-claims`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["students"],
+      }),
+      getStudentVerification: build.query<
+        GetStudentVerificationApiResponse,
+        GetStudentVerificationApiArg
+      >({
+        query: () => ({ url: `/me/student-verification` }),
+        providesTags: ["students"],
+      }),
+      decideStudentClaim: build.mutation<
+        DecideStudentClaimApiResponse,
+        DecideStudentClaimApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/student-claims/${encodeURIComponent(String(queryArg.id))}/status`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["students"],
       }),
       requestSupport: build.mutation<
         RequestSupportApiResponse,
@@ -1391,6 +1604,24 @@ export type UnblockUserApiResponse = unknown;
 export type UnblockUserApiArg = {
   userId: string;
 };
+export type GetProfileApiResponse = /** status 200 Success */ Profile;
+export type GetProfileApiArg = {
+  id: string;
+};
+export type SearchPeopleApiResponse = /** status 200 Success */ {
+  items: Person[];
+  nextCursor: string | null;
+};
+export type SearchPeopleApiArg = {
+  /** Part of a name or username */
+  query: string;
+  limit?: number;
+};
+export type ListFriendSuggestionsApiResponse = /** status 200 Success */ {
+  items: FriendSuggestion[];
+  nextCursor: string | null;
+};
+export type ListFriendSuggestionsApiArg = void;
 export type ImportMenuApiResponse = /** status 200 Success */ MenuImport;
 export type ImportMenuApiArg = {
   id: string;
@@ -1517,6 +1748,23 @@ export type MarkRoomReadApiArg = {
     sequence: number;
   };
 };
+export type UpdateLocationApiResponse = unknown;
+export type UpdateLocationApiArg = {
+  body: {
+    lat: number;
+    lng: number;
+  };
+};
+export type ListNearbyUsersApiResponse = /** status 200 Success */ {
+  items: NearbyUser[];
+  nextCursor: string | null;
+};
+export type ListNearbyUsersApiArg = {
+  lat?: number;
+  lng?: number;
+  cursor?: string;
+  limit?: number;
+};
 export type RegisterDeviceApiResponse = unknown;
 export type RegisterDeviceApiArg = {
   body: {
@@ -1578,6 +1826,77 @@ export type RateOrderApiArg = {
   body: {
     rating: number;
   };
+};
+export type CreatePostApiResponse = /** status 201 Success */ Post;
+export type CreatePostApiArg = {
+  body: {
+    kind: PostKind;
+    mediaId: string;
+    caption?: string;
+    /** A completed order of the caller, whose venue the post tags */
+    orderId?: string;
+    /** The items of that order to tag */
+    itemIds?: string[];
+  };
+};
+export type GetPostApiResponse = /** status 200 Success */ Post;
+export type GetPostApiArg = {
+  id: string;
+};
+export type DeletePostApiResponse = unknown;
+export type DeletePostApiArg = {
+  id: string;
+};
+export type GetDishOfferApiResponse = /** status 200 Success */ DishOffer;
+export type GetDishOfferApiArg = {
+  id: string;
+};
+export type ListGalleryPostsApiResponse = /** status 200 Success */ {
+  items: Post[];
+  nextCursor: string | null;
+};
+export type ListGalleryPostsApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+};
+export type ListFriendPicksApiResponse = /** status 200 Success */ {
+  items: Post[];
+  nextCursor: string | null;
+};
+export type ListFriendPicksApiArg = {
+  cursor?: string;
+  limit?: number;
+  lat?: number;
+  lng?: number;
+  venueId?: string;
+};
+export type ListStoriesApiResponse = /** status 200 Success */ {
+  items: Post[];
+  nextCursor: string | null;
+};
+export type ListStoriesApiArg = {
+  cursor?: string;
+  limit?: number;
+  userId?: string;
+};
+export type ListStoryAuthorsApiResponse = /** status 200 Success */ {
+  items: StoryAuthor[];
+  nextCursor: string | null;
+};
+export type ListStoryAuthorsApiArg = void;
+export type RecordStoryViewApiResponse = unknown;
+export type RecordStoryViewApiArg = {
+  id: string;
+};
+export type ListStoryViewsApiResponse = /** status 200 Success */ {
+  items: StoryView[];
+  nextCursor: string | null;
+};
+export type ListStoryViewsApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
 };
 export type ListPromotionsApiResponse = /** status 200 Success */ {
   items: Promotion[];
@@ -1677,6 +1996,14 @@ export type SettleRefundApiResponse = unknown;
 export type SettleRefundApiArg = {
   id: string;
 };
+export type CreateReportApiResponse = unknown;
+export type CreateReportApiArg = {
+  body: {
+    targetType: ReportTargetType;
+    targetId: string;
+    reason: string;
+  };
+};
 export type ListRoomsApiResponse = /** status 200 Success */ {
   items: Room[];
   nextCursor: string | null;
@@ -1724,6 +2051,43 @@ export type ListStaffVenuesApiResponse = /** status 200 Success */ {
   nextCursor: string | null;
 };
 export type ListStaffVenuesApiArg = void;
+export type ScanStudentCardApiResponse = /** status 200 Success */ CardScan;
+export type ScanStudentCardApiArg = {
+  body: {
+    mediaId: string;
+  };
+};
+export type SubmitStudentClaimApiResponse =
+  /** status 201 Success */ StudentClaim;
+export type SubmitStudentClaimApiArg = {
+  body: {
+    mediaId: string;
+    name: string;
+    school: string;
+    expiry: string;
+  };
+};
+export type ListPendingClaimsApiResponse = /** status 200 Success */ {
+  items: PendingClaim[];
+  nextCursor: string | null;
+};
+export type ListPendingClaimsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetStudentVerificationApiResponse =
+  /** status 200 Success */ StudentVerification;
+export type GetStudentVerificationApiArg = void;
+export type DecideStudentClaimApiResponse =
+  /** status 200 Success */ StudentClaim;
+export type DecideStudentClaimApiArg = {
+  id: string;
+  body: {
+    status: "verified" | "rejected";
+    /** Shown to the user with a rejection */
+    reason?: string;
+  };
+};
 export type RequestSupportApiResponse = /** status 201 Success */ SupportTicket;
 export type RequestSupportApiArg = {
   body: {
@@ -1898,6 +2262,7 @@ export type ErrorCode =
   | "file_type_unsupported"
   | "range_not_satisfiable"
   | "file_damaged"
+  | "story_limit_reached"
   | "menu_file_too_large"
   | "menu_file_not_utf8"
   | "menu_file_missing_columns"
@@ -2196,6 +2561,10 @@ export type ServerEvent =
       data: {};
     }
   | {
+      type: "posts.changed";
+      data: {};
+    }
+  | {
       type: "refund.changed";
       data: {
         paymentId: string;
@@ -2206,6 +2575,10 @@ export type ServerEvent =
       data: {
         roomId: string;
       };
+    }
+  | {
+      type: "student_claims.changed";
+      data: {};
     }
   | {
       type: "ticket.changed";
@@ -2656,6 +3029,33 @@ export type Friendship = {
   status: "pending" | "accepted";
   requestedBy: string;
 };
+export type Relationship = "self" | "friend" | "incoming" | "outgoing" | "none";
+export type Profile = {
+  id: string;
+  name: string;
+  username: string;
+  avatarUrl: string | null;
+  relationship: Relationship;
+  bio: string | null;
+  level: Level;
+  friendCount: number;
+  postCount: number;
+};
+export type Person = {
+  id: string;
+  name: string;
+  username: string;
+  avatarUrl: string | null;
+  relationship: Relationship;
+};
+export type FriendSuggestion = {
+  id: string;
+  name: string;
+  username: string;
+  avatarUrl: string | null;
+  relationship: Relationship;
+  reason: "referrer" | "invitee" | "mutual_friends" | "nearby";
+};
 export type MenuRowError = {
   /** As a spreadsheet numbers it, from 1 */
   row: number;
@@ -2729,6 +3129,17 @@ export type SharedCard = {
   type: "venue" | "dish" | "story";
   id: string;
 };
+export type NearbyUser = {
+  id: string;
+  name: string;
+  username: string;
+  avatarUrl: string | null;
+  relationship: Relationship;
+  lat: number;
+  lng: number;
+  /** From the centre of the query's cell to the centre of the user's */
+  distanceMeters: number;
+};
 export type UserNotification = {
   kind: NotificationKind;
   title: string;
@@ -2741,6 +3152,49 @@ export type UserNotification = {
 };
 export type UnreadCount = {
   unreadCount: number;
+};
+export type PostKind = "story" | "gallery";
+export type Post = {
+  id: string;
+  userId: string;
+  author: UserSummary;
+  kind: PostKind;
+  mediaUrl: string;
+  mediaType: MediaType;
+  media: Media;
+  caption: string;
+  venue: {
+    id: string;
+    name: string;
+  } | null;
+  dishNames: string[];
+  /** Whether the caller has viewed this story */
+  isSeen: boolean;
+  /** Only on the caller's own stories */
+  viewCount: number | null;
+  createdAt: string;
+  expiresAt: string | null;
+};
+export type DishOffer = {
+  venueStatus: "open" | "closed" | "unlisted";
+  /** One of each tagged dish that can be ordered, at today's price */
+  lines: OrderLine[];
+  unavailableDishes: {
+    name: string;
+    reason: "sold_out" | "removed" | "options_changed";
+  }[];
+};
+export type StoryAuthor = {
+  id: string;
+  name: string;
+  username: string;
+  avatarUrl: string | null;
+  hasUnseenStory: boolean;
+};
+export type StoryView = {
+  id: string;
+  viewer: UserSummary;
+  viewedAt: string;
 };
 export type Promotion = {
   id: string;
@@ -2810,6 +3264,7 @@ export type FailingRefund = {
   /** False while an attempt may still have paid the refund out */
   canSettle: boolean;
 };
+export type ReportTargetType = "user" | "post" | "message";
 export type RoomMember = {
   id: string;
   name: string;
@@ -2837,6 +3292,41 @@ export type StaffVenue = {
     orderCount: number;
     sales: number;
   };
+};
+export type CardScan = {
+  name: string | null;
+  school: string | null;
+  expiry: string | null;
+};
+export type StudentClaim = {
+  id: string;
+  userId: string;
+  /** Null once the claim is decided */
+  imageUrl: string | null;
+  name: string;
+  school: string;
+  expiry: string;
+  status: "pending" | "verified" | "rejected";
+  reason: string | null;
+  createdAt: string;
+};
+export type PendingClaim = {
+  id: string;
+  userId: string;
+  /** Null once the claim is decided */
+  imageUrl: string | null;
+  name: string;
+  school: string;
+  expiry: string;
+  status: "pending" | "verified" | "rejected";
+  reason: string | null;
+  createdAt: string;
+  user: UserSummary;
+};
+export type StudentVerification = {
+  /** Null unless student promotions apply now */
+  eligibleUntil: string | null;
+  latestClaim: StudentClaim | null;
 };
 export type SupportTicket = {
   id: string;
@@ -2950,6 +3440,9 @@ export const {
   useListBlockedUsersQuery,
   useBlockUserMutation,
   useUnblockUserMutation,
+  useGetProfileQuery,
+  useSearchPeopleQuery,
+  useListFriendSuggestionsQuery,
   useImportMenuMutation,
   useExportMenuQuery,
   useGetMenuTemplateQuery,
@@ -2963,6 +3456,8 @@ export const {
   useListMessagesQuery,
   useSendMessageMutation,
   useMarkRoomReadMutation,
+  useUpdateLocationMutation,
+  useListNearbyUsersQuery,
   useRegisterDeviceMutation,
   useListNotificationsQuery,
   useCountUnreadNotificationsQuery,
@@ -2972,6 +3467,16 @@ export const {
   useChangeOrderStatusMutation,
   useCancelOrderMutation,
   useRateOrderMutation,
+  useCreatePostMutation,
+  useGetPostQuery,
+  useDeletePostMutation,
+  useGetDishOfferQuery,
+  useListGalleryPostsQuery,
+  useListFriendPicksQuery,
+  useListStoriesQuery,
+  useListStoryAuthorsQuery,
+  useRecordStoryViewMutation,
+  useListStoryViewsQuery,
   useListPromotionsQuery,
   useCreatePromotionMutation,
   useListNextLevelPromotionsQuery,
@@ -2982,6 +3487,7 @@ export const {
   useCreateRefundMutation,
   useListFailingRefundsQuery,
   useSettleRefundMutation,
+  useCreateReportMutation,
   useListRoomsQuery,
   useOpenRoomMutation,
   useCountUnreadMessagesQuery,
@@ -2990,6 +3496,11 @@ export const {
   useAddGroupMembersMutation,
   useLeaveGroupMutation,
   useListStaffVenuesQuery,
+  useScanStudentCardMutation,
+  useSubmitStudentClaimMutation,
+  useListPendingClaimsQuery,
+  useGetStudentVerificationQuery,
+  useDecideStudentClaimMutation,
   useRequestSupportMutation,
   useListTicketsQuery,
   useCountTicketsQuery,

@@ -7,8 +7,10 @@ export type CacheTag = (typeof addTagTypes)[number];
 export const STALE_TAGS_BY_EVENT: Partial<Record<ServerEvent['type'], CacheTag[]>> = {
   'account.changed': ['users', 'promotions', 'wallet'],
   'courier.jobs': ['couriers'],
-  'friends.changed': ['friends'],
+  'friends.changed': ['friends', 'nearby', 'posts'],
   'payment.status': ['checkout'],
   'refund.changed': ['orders', 'refunds'],
   'order.status': ['orders', 'promotions', 'couriers', 'staff', 'wallet'],
+  'posts.changed': ['posts'],
+  'student_claims.changed': ['students', 'users', 'promotions'],
 };

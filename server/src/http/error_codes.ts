@@ -25,6 +25,7 @@ export const STATUS_BY_ERROR_CODE = {
   file_type_unsupported: 415,
   range_not_satisfiable: 416,
   file_damaged: 422,
+  story_limit_reached: 422,
 
   // Menu files
   menu_file_too_large: 413,

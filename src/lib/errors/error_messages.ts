@@ -31,6 +31,7 @@ const MESSAGE_BY_CODE: Record<AppErrorCode, string | MessageBuilder> = {
   video_too_long: ({ maxSeconds }) => `That video is too long. Choose one of up to ${maxSeconds} seconds.`,
   file_type_unsupported: "We can't use that kind of file here. Choose another.",
   range_not_satisfiable: "That file couldn't be loaded.",
+  story_limit_reached: "You've shared a lot today. Delete a story to add another.",
   file_damaged: "That file is damaged and can't be opened. Choose another.",
 
   // Menu files

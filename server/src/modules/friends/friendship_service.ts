@@ -3,7 +3,8 @@ import type { AppContext } from '../../context/app_context.ts';
 import { runTransaction, type TransactionContext } from '../../context/transaction.ts';
 import { createFieldError, createNotFoundError } from '../../http/api_error.ts';
 import { interruptCalls } from '../calls/call_ending.ts';
-import { lockUser } from '../users/user_queries.ts';
+import { notifyUsers } from '../notifications/notification_service.ts';
+import { getUserRow, lockUser } from '../users/user_queries.ts';
 import { assertUserVisible } from './friend_access.ts';
 import { matchPair } from './friend_conditions.ts';
 import { announceFriendChange } from './friend_events.ts';
@@ -38,11 +39,35 @@ async function findVisibleFriendship(
   return friendship;
 }
 
+const NOTIFICATION_BY_STATUS = {
+  pending: { title: 'Friend request', predicate: 'wants to be your friend.' },
+  accepted: { title: 'New friend', predicate: 'accepted your friend request.' },
+};
+
+/** At most one notification a day, so that withdrawing and repeating a request cannot flood its recipient. */
+async function notifyOfStatus(
+  context: AppContext,
+  senderId: string,
+  recipientId: string,
+  status: Friendship['status'],
+): Promise<void> {
+  const sender = await getUserRow(context, senderId);
+  const { title, predicate } = NOTIFICATION_BY_STATUS[status];
+  await notifyUsers(context, [recipientId], {
+    kind: 'friend',
+    title,
+    body: `${sender.name} ${predicate}`,
+    path: `/users/${senderId}`,
+    deduplicationKey: `friend:${status}:${senderId}:${context.clock.getNow().toDateString()}`,
+  });
+}
+
 async function markAccepted(transaction: TransactionContext, friendship: Friendship): Promise<Friendship> {
   if (friendship.status === 'accepted') return friendship;
-  const { userA, userB } = friendship;
+  const { userA, userB, requestedBy } = friendship;
   await transaction.database.update(friendships).set({ status: 'accepted' }).where(matchPair(userA, userB));
   await announceFriendChange(transaction, [userA, userB]);
+  await notifyOfStatus(transaction, requestedBy === userA ? userB : userA, requestedBy, 'accepted');
   return { ...friendship, status: 'accepted' };
 }
 
@@ -55,6 +80,7 @@ export function sendFriendRequest(context: AppContext, callerId: string, userId:
     const request: Friendship = { ...pair, status: 'pending', requestedBy: callerId };
     await transaction.database.insert(friendships).values({ ...request, createdAt: transaction.clock.getNow() });
     await announceFriendChange(transaction, [callerId, userId]);
+    await notifyOfStatus(transaction, callerId, userId, 'pending');
     return request;
   });
 }

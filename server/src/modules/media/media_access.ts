@@ -1,10 +1,10 @@
 import { differenceInSeconds } from 'date-fns';
 import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
+import type { Actor } from '../../context/caller.ts';
 import { definePreparedQuery } from '../../db/query_helpers.ts';
 import { createNotFoundError } from '../../http/api_error.ts';
 import { getUserRow } from '../users/user_queries.ts';
-import type { Actor } from '../../context/caller.ts';
 import { PUBLIC_PURPOSES } from './media_rules.ts';
 import type { MediaSignature } from './media_schemas.ts';
 import { media, type MediaPurpose, type MediaRow } from './media_tables.ts';
@@ -13,7 +13,7 @@ import { findSignedViewerId, URL_PERIOD_SECONDS } from './media_urls.ts';
 /** Decides whether `viewer`, who is not its uploader, may load an attached `file`. */
 export type MediaAccessRule = (context: AppContext, viewer: Actor, file: MediaRow) => boolean | Promise<boolean>;
 
-/** A private purpose without a rule is visible to the uploader only. */
+/** One module's rules. A private file is visible to its uploader, and to whomever any module's rule admits. */
 export type MediaAccessRules = Partial<Record<MediaPurpose, MediaAccessRule>>;
 
 const PUBLIC_CACHE_CONTROL = 'public, max-age=31536000, immutable';
@@ -33,21 +33,24 @@ const prepareFileQuery = definePreparedQuery((database) =>
 
 async function canViewFile(
   context: AppContext,
-  rules: MediaAccessRules,
+  ruleSets: MediaAccessRules[],
   viewerId: string,
   file: MediaRow,
 ): Promise<boolean> {
   const viewer = await getUserRow(context, viewerId);
   if (viewer.suspendedAt || viewer.deletedAt) return false;
   if (viewer.id === file.uploaderId) return true;
-  const rule = file.isAttached && file.purpose ? rules[file.purpose] : undefined;
-  return rule ? rule(context, viewer, file) : false;
+  if (!file.isAttached || !file.purpose) return false;
+  for (const rules of ruleSets) {
+    if (await rules[file.purpose]?.(context, viewer, file)) return true;
+  }
+  return false;
 }
 
 /** Returns the file and how it may be cached. A file that the viewer may not see is not found. */
 export async function authorizeFileRequest(
   context: AppContext,
-  rules: MediaAccessRules,
+  ruleSets: MediaAccessRules[],
   mediaId: string,
   signature: MediaSignature,
 ): Promise<{ file: MediaRow; cacheControl: string }> {
@@ -58,7 +61,7 @@ export async function authorizeFileRequest(
   }
 
   const viewerId = findSignedViewerId(context, mediaId, signature);
-  if (!file || !viewerId || !(await canViewFile(context, rules, viewerId, file)))
+  if (!file || !viewerId || !(await canViewFile(context, ruleSets, viewerId, file)))
     throw createNotFoundError('Media', mediaId);
   const remainingSeconds = file.expiresAt ? differenceInSeconds(file.expiresAt, now) : Infinity;
   const cacheControl = `private, max-age=${Math.min(URL_PERIOD_SECONDS, remainingSeconds)}`;

@@ -4,8 +4,6 @@ import { createMediaRoutes } from './media_routes.ts';
 
 /** The modules that attach files also say who may load them, in their `mediaAccessRules`. */
 export function createMediaModule(otherModules: FeatureModule[]): FeatureModule {
-  const accessRules = Object.fromEntries(
-    otherModules.flatMap((feature) => Object.entries(feature.mediaAccessRules ?? {})),
-  );
+  const accessRules = otherModules.flatMap((feature) => feature.mediaAccessRules ?? []);
   return { name: 'media', routes: createMediaRoutes(accessRules), jobs: [deleteExpiredMedia] };
 }

@@ -9,7 +9,7 @@ import { mediaFileParamsSchema, mediaPurposeSchema, mediaSchema, mediaSignatureS
 import { receiveFile } from './upload_reception.ts';
 import { storePoster, storeUpload } from './upload_service.ts';
 
-export function createMediaRoutes(accessRules: MediaAccessRules): Route[] {
+export function createMediaRoutes(accessRules: MediaAccessRules[]): Route[] {
   return [
     defineRoute({
       method: 'post',

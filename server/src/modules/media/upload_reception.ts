@@ -2,7 +2,8 @@ import { fileTypeFromFile } from 'file-type';
 import { createFieldError } from '../../http/api_error.ts';
 import { readFilePart } from '../../http/multipart.ts';
 import type { RouteCall } from '../../http/route.ts';
-import { BYTES_PER_MB, createFileSizeError, MAX_MB_BY_MEDIA_TYPE } from './media_rules.ts';
+import { hasTruncatedBox } from './container_integrity.ts';
+import { BYTES_PER_MB, createDamagedFileError, createFileSizeError, MAX_MB_BY_MEDIA_TYPE } from './media_rules.ts';
 import type { MediaRow } from './media_tables.ts';
 
 const MEDIA_TYPE_BY_EXTENSION: Partial<Record<string, MediaRow['mediaType']>> = {
@@ -16,6 +17,8 @@ const MEDIA_TYPE_BY_EXTENSION: Partial<Record<string, MediaRow['mediaType']>> = 
   mov: 'video',
   webm: 'video',
 };
+
+const ISO_MEDIA_EXTENSIONS = ['heic', 'mp4', 'm4v', 'mov'];
 
 export interface ReceivedFile {
   path: string;
@@ -41,6 +44,8 @@ export function receiveFile<Result>(
     }
     const maxMegabytes = MAX_MB_BY_MEDIA_TYPE[mediaType];
     if (size > maxMegabytes * BYTES_PER_MB) throw createFileSizeError(maxMegabytes);
+    if (ISO_MEDIA_EXTENSIONS.includes(fileType.ext) && (await hasTruncatedBox(path, size)))
+      throw createDamagedFileError();
     return handleFile({ path, mediaType });
   });
 }

@@ -72,10 +72,11 @@ export function convertVideo(
   outputPath: string,
 ): Promise<VideoProperties & { contentType: string }> {
   return readVideo(inputPath, async (input) => {
-    const declared = await measureVideo(input);
+    // Measuring first refuses a long video before anything is copied.
+    await measureVideo(input);
+    const missingSeconds = ((await input.getDurationFromMetadata()) ?? 0) - (await input.computeDuration());
+    if (missingSeconds > MAX_MISSING_SECONDS) throw createDamagedFileError();
     const contentType = await copyTracks(input, outputPath);
-    const copied = await readVideo(outputPath, measureVideo);
-    if (copied.durationSeconds < declared.durationSeconds - MAX_MISSING_SECONDS) throw createDamagedFileError();
-    return { ...copied, contentType };
+    return { ...(await readVideo(outputPath, measureVideo)), contentType };
   });
 }

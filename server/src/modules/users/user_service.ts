@@ -6,6 +6,7 @@ import { isConstraintViolation } from '../../db/query_helpers.ts';
 import { createFieldError, createNotFoundError } from '../../http/api_error.ts';
 import { publishEvent } from '../../realtime/events.ts';
 import { replaceMedia } from '../media/media_attachment.ts';
+import { deleteMapPosition } from '../nearby/nearby_service.ts';
 import { normalizePhoneNumber } from './phone_number.ts';
 import { accountChangedEvent } from './user_events.ts';
 import { getUserRow, lockUser } from './user_queries.ts';
@@ -30,6 +31,7 @@ export async function updateUser(context: AppContext, userId: string, changes: U
         purpose: 'avatar',
         field: 'avatarMediaId',
       });
+      if (changes.mapVisible === false) await deleteMapPosition(transaction, userId);
       // Setting `id` keeps the statement valid when `changes` is empty.
       await transaction.database
         .update(users)

@@ -35,6 +35,8 @@ export const users = pgTable(
     searchText: text().generatedAlwaysAs((): SQL => sql`to_search_text(array[${users.name}, ${users.username}])`),
   },
   (table) => [
+    index().on(table.referredBy),
+    index().using('gin', table.roles),
     index().using('gin', table.searchText.op('gin_trgm_ops')),
     index('users_agent_index')
       .on(table.id)

@@ -161,6 +161,9 @@ CREATE TABLE "orders" (
 	"payment_method" text NOT NULL,
 	"status" text NOT NULL,
 	"status_changed_at" timestamp (3) with time zone NOT NULL,
+	"split_type" text,
+	"split_due_at" timestamp (3) with time zone,
+	"group_order_id" uuid,
 	"release_at" timestamp (3) with time zone,
 	"is_release_announced" boolean DEFAULT false NOT NULL,
 	"answer_due_at" timestamp (3) with time zone,
@@ -174,6 +177,17 @@ CREATE TABLE "orders" (
 	CONSTRAINT "orders_discount_range" CHECK ("orders"."discount" between 0 and "orders"."subtotal"),
 	CONSTRAINT "orders_wallet_used_range" CHECK ("orders"."wallet_used" between 0 and "orders"."total"),
 	CONSTRAINT "orders_rating_range" CHECK ("orders"."rating" between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "split_shares" (
+	"order_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"status" text NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"sort_index" integer NOT NULL,
+	CONSTRAINT "split_shares_order_id_user_id_pk" PRIMARY KEY("order_id","user_id"),
+	CONSTRAINT "split_shares_amount_not_negative" CHECK ("split_shares"."amount" >= 0)
 );
 --> statement-breakpoint
 CREATE TABLE "payments" (
@@ -459,6 +473,8 @@ ALTER TABLE "order_status_changes" ADD CONSTRAINT "order_status_changes_actor_id
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "split_shares" ADD CONSTRAINT "split_shares_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "split_shares" ADD CONSTRAINT "split_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -518,6 +534,7 @@ CREATE INDEX "orders_user_id_id_index" ON "orders" USING btree ("user_id","id");
 CREATE INDEX "orders_venue_id_status_index" ON "orders" USING btree ("venue_id","status");--> statement-breakpoint
 CREATE INDEX "orders_courier_id_status_index" ON "orders" USING btree ("courier_id","status");--> statement-breakpoint
 CREATE INDEX "orders_status_answer_due_at_index" ON "orders" USING btree ("status","answer_due_at");--> statement-breakpoint
+CREATE INDEX "split_shares_user_id_order_id_index" ON "split_shares" USING btree ("user_id","order_id");--> statement-breakpoint
 CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "payments_next_check_at_index" ON "payments" USING btree ("next_check_at") WHERE "payments"."next_check_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_open_per_user" ON "payments" USING btree ("user_id") WHERE "payments"."status" in ('awaiting_approval', 'capturing');--> statement-breakpoint

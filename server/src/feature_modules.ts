@@ -19,6 +19,7 @@ import { referralModule } from './modules/referrals/referral_module.ts';
 import { refundModule } from './modules/refunds/refund_module.ts';
 import { reportModule } from './modules/reports/report_module.ts';
 import { messageModule, roomModule } from './modules/rooms/room_module.ts';
+import { splitModule } from './modules/splits/split_module.ts';
 import { staffModule } from './modules/staff/staff_module.ts';
 import { studentModule } from './modules/students/student_module.ts';
 import { supportModule } from './modules/support/support_module.ts';
@@ -48,6 +49,7 @@ const domainModules: FeatureModule[] = [
   refundModule,
   reportModule,
   roomModule,
+  splitModule,
   staffModule,
   studentModule,
   supportModule,

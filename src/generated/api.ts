@@ -21,6 +21,7 @@ export const addTagTypes = [
   "refunds",
   "reports",
   "rooms",
+  "splits",
   "staff",
   "students",
   "support",
@@ -248,6 +249,17 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["orders"],
+      }),
+      payShare: build.mutation<PayShareApiResponse, PayShareApiArg>({
+        query: (queryArg) => ({
+          url: `/splits/${encodeURIComponent(String(queryArg.id))}/pay`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "idempotency-key": queryArg["idempotency-key"],
+          },
+        }),
+        invalidatesTags: ["checkout"],
       }),
       confirmPayment: build.query<
         ConfirmPaymentApiResponse,
@@ -1003,6 +1015,15 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["rooms"],
       }),
+      declineShare: build.mutation<DeclineShareApiResponse, DeclineShareApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/splits/${encodeURIComponent(String(queryArg.id))}/decline`,
+            method: "POST",
+          }),
+          invalidatesTags: ["splits"],
+        },
+      ),
       listStaffVenues: build.query<
         ListStaffVenuesApiResponse,
         ListStaffVenuesApiArg
@@ -1378,10 +1399,13 @@ export type QuoteOrderApiArg = {
       itemId: string;
       qty: number;
       optionIds?: string[];
+      /** Who pays for it in a split by item; everyone by default */
+      participantIds?: string[];
     }[];
     addressId?: string;
     scheduledFor?: string;
     promoCode?: string;
+    split?: SplitRequest;
     /** The most to take from the wallet; capped at what the caller owes */
     walletAmount?: number;
     kitchenNote?: string;
@@ -1401,10 +1425,13 @@ export type CreateOrderApiArg = {
       itemId: string;
       qty: number;
       optionIds?: string[];
+      /** Who pays for it in a split by item; everyone by default */
+      participantIds?: string[];
     }[];
     addressId?: string;
     scheduledFor?: string;
     promoCode?: string;
+    split?: SplitRequest;
     /** The most to take from the wallet; capped at what the caller owes */
     walletAmount?: number;
     kitchenNote?: string;
@@ -1424,6 +1451,21 @@ export type ListOrdersApiArg = {
   cursor?: string;
   limit?: number;
   isUnfinishedOnly?: boolean;
+};
+export type PayShareApiResponse =
+  | /** status 201 Paid: `order` is set */ CheckoutResult
+  | /** status 202 Not paid: the payer approves at `payment.approvalUrl` */ CheckoutResult;
+export type PayShareApiArg = {
+  id: string;
+  /** A repeat with this key returns the first result */
+  "idempotency-key"?: string;
+  body: {
+    paymentMethod: PaymentMethod;
+    /** The most to take from the wallet; capped at what the caller owes */
+    walletAmount?: number;
+    /** Where PayPal's page leads back to; `browser` by default */
+    returnTo?: "app" | "browser";
+  };
 };
 export type ConfirmPaymentApiResponse =
   /** status 200 Success */ CheckoutResult;
@@ -2046,6 +2088,10 @@ export type LeaveGroupApiResponse = unknown;
 export type LeaveGroupApiArg = {
   id: string;
 };
+export type DeclineShareApiResponse = /** status 200 Success */ OrderDetail;
+export type DeclineShareApiArg = {
+  id: string;
+};
 export type ListStaffVenuesApiResponse = /** status 200 Success */ {
   items: StaffVenue[];
   nextCursor: string | null;
@@ -2577,6 +2623,14 @@ export type ServerEvent =
       };
     }
   | {
+      type: "split.request";
+      data: {
+        orderId: string;
+        amount: number;
+        dueAt: string;
+      };
+    }
+  | {
       type: "student_claims.changed";
       data: {};
     }
@@ -2717,6 +2771,8 @@ export type OrderLine = {
   optionIds: string[];
   /** Includes the options */
   unitPrice: number;
+  /** Who pays for it in a split by item; everyone by default */
+  participantIds?: string[];
 };
 export type Quote = {
   items: OrderLine[];
@@ -2726,8 +2782,17 @@ export type Quote = {
   walletUsed: number;
   total: number;
   cashbackAmount: number;
+  /** The caller's comes first */
+  shares?: {
+    userId: string;
+    amount: number;
+  }[];
 };
 export type OrderMode = "delivery" | "pickup";
+export type SplitRequest = {
+  type: "equal" | "by_item";
+  friendIds: string[];
+};
 export type PaymentMethod = "card" | "paypal" | "cash" | "wallet";
 export type Payment = {
   id: string;
@@ -2770,6 +2835,14 @@ export type OrderAddress = {
   lng: number;
   note: string | null;
   isApproximate: boolean;
+};
+export type SplitShare = {
+  orderId: string;
+  userId: string;
+  user: UserSummary;
+  amount: number;
+  status: "requested" | "paid" | "declined" | "expired";
+  paidAt: string | null;
 };
 export type TimelineEntry = {
   status: OrderStatus;
@@ -2814,6 +2887,11 @@ export type OrderDetail = {
   paymentMethod: PaymentMethod;
   status: OrderStatus;
   statusChangedAt: string;
+  splitType: ("equal" | "by_item" | "hosted") | null;
+  splitDueAt: string | null;
+  /** Of a split order, for its participants and agents */
+  shares?: SplitShare[];
+  groupOrderId: string | null;
   answerDueAt: string | null;
   preparationDueAt: string | null;
   etaAt: string | null;
@@ -2861,6 +2939,11 @@ export type Order = {
   paymentMethod: PaymentMethod;
   status: OrderStatus;
   statusChangedAt: string;
+  splitType: ("equal" | "by_item" | "hosted") | null;
+  splitDueAt: string | null;
+  /** Of a split order, for its participants and agents */
+  shares?: SplitShare[];
+  groupOrderId: string | null;
   answerDueAt: string | null;
   preparationDueAt: string | null;
   etaAt: string | null;
@@ -2902,6 +2985,11 @@ export type AssignedOrder = {
   paymentMethod: PaymentMethod;
   status: OrderStatus;
   statusChangedAt: string;
+  splitType: ("equal" | "by_item" | "hosted") | null;
+  splitDueAt: string | null;
+  /** Of a split order, for its participants and agents */
+  shares?: SplitShare[];
+  groupOrderId: string | null;
   answerDueAt: string | null;
   preparationDueAt: string | null;
   etaAt: string | null;
@@ -3417,6 +3505,7 @@ export const {
   useQuoteOrderQuery,
   useCreateOrderMutation,
   useListOrdersQuery,
+  usePayShareMutation,
   useConfirmPaymentQuery,
   useCancelPaymentMutation,
   useGetCheckoutAttemptQuery,
@@ -3495,6 +3584,7 @@ export const {
   useRenameGroupMutation,
   useAddGroupMembersMutation,
   useLeaveGroupMutation,
+  useDeclineShareMutation,
   useListStaffVenuesQuery,
   useScanStudentCardMutation,
   useSubmitStudentClaimMutation,

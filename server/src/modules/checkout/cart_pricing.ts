@@ -12,6 +12,7 @@ import { calculateWalletUse } from '../payments/purchase.ts';
 import { getApplicablePromotion } from '../promotions/offer_service.ts';
 import { calculateDiscount } from '../promotions/promotion_rules.ts';
 import type { PromotionRow } from '../promotions/promotion_tables.ts';
+import { divideBill, planFriendSplit } from '../splits/split_plan.ts';
 import { getUserRow } from '../users/user_queries.ts';
 import { isWithinDeliveryRadius } from '../venues/delivery_rules.ts';
 import { getVisibleVenue } from '../venues/venue_access.ts';
@@ -24,6 +25,8 @@ export interface PricedCart {
   venue: VenueRow;
   draft: OrderDraft;
   promotion: PromotionRow | null;
+  /** What the user pays: the total, or their share of it. */
+  amountDue: number;
 }
 
 const prepareCartItemQuery = definePreparedQuery((database) =>
@@ -92,7 +95,10 @@ export async function priceCart(
     : null;
   const discount = promotion ? calculateDiscount(promotion, subtotal) : 0;
   const total = subtotal - discount + deliveryFee;
-  const walletUsed = calculateWalletUse(total, user.walletBalance, cart.walletAmount);
+  const splitPlan = cart.split && (await planFriendSplit(context, userId, cart.split));
+  const shares = splitPlan && divideBill(splitPlan, items, total);
+  const amountDue = shares?.[0]?.amount ?? total;
+  const walletUsed = calculateWalletUse(amountDue, user.walletBalance, cart.walletAmount);
 
   const draft: OrderDraft = {
     userId,
@@ -109,6 +115,8 @@ export async function priceCart(
     total,
     walletUsed,
     cashbackAmount: calculateCashback(subtotal, discount, user.level),
+    splitType: splitPlan?.type ?? null,
+    shares,
   };
-  return { venue, draft, promotion };
+  return { venue, draft, promotion, amountDue };
 }

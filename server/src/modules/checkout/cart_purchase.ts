@@ -4,6 +4,7 @@ import { createFieldError } from '../../http/api_error.ts';
 import { insertOrder } from '../orders/order_creation.ts';
 import type { Purchase } from '../payments/purchase.ts';
 import { redeemPromotion } from '../promotions/redemption_service.ts';
+import { assertMethodSuitsSplit, requestShares } from '../splits/split_service.ts';
 import { priceCart } from './cart_pricing.ts';
 import type { OrderRequest } from './checkout_schemas.ts';
 
@@ -14,9 +15,10 @@ export async function prepareCartPurchase(
   requestedAt?: Date,
 ): Promise<Purchase> {
   const { paymentMethod, expectedTotal } = orderRequest;
+  if (orderRequest.split) assertMethodSuitsSplit(paymentMethod);
   const walletAmount = paymentMethod === 'wallet' ? expectedTotal : orderRequest.walletAmount;
   const cart = { ...orderRequest, walletAmount };
-  const { venue, draft, promotion } = await priceCart(transaction, userId, cart, requestedAt);
+  const { venue, draft, promotion, amountDue } = await priceCart(transaction, userId, cart, requestedAt);
   const { total } = draft;
   if (total !== expectedTotal) {
     throw createFieldError('price_changed', 'expectedTotal', `${expectedTotal} differs from total ${total}`, { total });
@@ -26,11 +28,12 @@ export async function prepareCartPurchase(
     userId,
     orderRequest,
     walletAmount: draft.walletUsed,
-    chargeAmount: total - draft.walletUsed,
+    chargeAmount: amountDue - draft.walletUsed,
     async fulfil(method) {
       const orderId = createId();
-      await insertOrder(transaction, venue, { ...draft, id: orderId, paymentMethod: method });
+      const order = await insertOrder(transaction, venue, { ...draft, id: orderId, paymentMethod: method });
       if (promotion) await redeemPromotion(transaction, { promotionId: promotion.id, userId, orderId });
+      await requestShares(transaction, order);
       return orderId;
     },
   };

@@ -9,10 +9,11 @@ import {
   cartSchema,
   checkoutResultSchema,
   orderRequestSchema,
+  paymentChoiceSchema,
   quoteSchema,
   type CheckoutResult,
 } from './checkout_schemas.ts';
-import { placeOrder } from './checkout_service.ts';
+import { payShare, placeOrder } from './checkout_service.ts';
 import { listOrderSlots } from './schedule_rules.ts';
 
 const checkoutContent = { 'application/json': { schema: checkoutResultSchema } };
@@ -63,6 +64,22 @@ export const checkoutRoutes = [
     async handler(call) {
       const { context, caller, body, response } = call;
       return setCheckoutStatus(response, await placeOrder(context, caller, toIdempotentRequest(call), body));
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/splits/:id/pay',
+    operationId: 'payShare',
+    summary: "Pay the caller's share of a split order",
+    access: 'user',
+    params: idParamsSchema,
+    headers: idempotencyHeadersSchema,
+    body: paymentChoiceSchema,
+    result: checkoutResultSchema,
+    openApi: { responses: checkoutResponses },
+    async handler(call) {
+      const { context, caller, params, body, response } = call;
+      return setCheckoutStatus(response, await payShare(context, caller, toIdempotentRequest(call), params.id, body));
     },
   }),
 ];

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { amountSchema, createTextSchema, idSchema, instantInputSchema } from '../../http/common_schemas.ts';
 import { MAX_OPTION_COUNT, optionIdSchema } from '../menus/menu_schemas.ts';
-import { orderDetailSchema, orderModeSchema } from '../orders/order_schemas.ts';
+import { orderDetailSchema, orderModeSchema, shareSchema } from '../orders/order_schemas.ts';
 import { orderLineSchema } from '../orders/order_snapshot_schemas.ts';
 import { paymentMethodSchema, paymentSchema } from '../payments/payment_schemas.ts';
 import { promoCodeSchema } from '../promotions/promotion_schemas.ts';
+import { participantIdsSchema, splitRequestSchema } from '../splits/split_schemas.ts';
 
 const MAX_LINE_COUNT = 100;
 const MAX_LINE_QUANTITY = 99;
@@ -13,6 +14,7 @@ const cartLineSchema = z.object({
   itemId: idSchema,
   qty: z.int().min(1).max(MAX_LINE_QUANTITY),
   optionIds: z.array(optionIdSchema).max(MAX_OPTION_COUNT).optional(),
+  participantIds: participantIdsSchema.optional().describe('Who pays for it in a split by item; everyone by default'),
 });
 export type CartLine = z.infer<typeof cartLineSchema>;
 
@@ -33,6 +35,7 @@ export const cartSchema = z.object({
   addressId: idSchema.optional(),
   scheduledFor: instantInputSchema.optional(),
   promoCode: promoCodeSchema.optional(),
+  split: splitRequestSchema.optional(),
   walletAmount: paymentChoiceSchema.shape.walletAmount,
   kitchenNote: createTextSchema(500).optional(),
   courierNote: createTextSchema(500).optional(),
@@ -54,6 +57,10 @@ export const quoteSchema = z
     walletUsed: z.int(),
     total: z.int(),
     cashbackAmount: z.int(),
+    shares: z
+      .array(shareSchema.pick({ userId: true, amount: true }))
+      .optional()
+      .describe("The caller's comes first"),
   })
   .meta({ id: 'Quote' });
 

@@ -7,6 +7,7 @@ import { getOrderDetail } from '../orders/order_service.ts';
 import { getOwnPayment, getPaymentRow, listPaymentMethods } from '../payments/payment_service.ts';
 import type { PaymentRow } from '../payments/payment_tables.ts';
 import type { Purchase } from '../payments/purchase.ts';
+import { prepareSharePurchase } from '../splits/split_service.ts';
 import { prepareCartPurchase } from './cart_purchase.ts';
 import type { CheckoutResult, OrderRequest, PaymentChoice } from './checkout_schemas.ts';
 import { ensurePayPalOrder, startPayment } from './payment_start.ts';
@@ -35,6 +36,18 @@ async function payForPurchase(
   );
   const payment = await ensurePayPalOrder(context, await getPaymentRow(context, paymentId), returnTo);
   return toCheckoutResult(context, payer, payment);
+}
+
+export function payShare(
+  context: AppContext,
+  payer: Actor,
+  request: IdempotentRequest,
+  orderId: string,
+  choice: PaymentChoice,
+): Promise<CheckoutResult> {
+  return payForPurchase(context, payer, request, choice, (transaction) =>
+    prepareSharePurchase(transaction, payer.id, orderId, choice),
+  );
 }
 
 export function placeOrder(

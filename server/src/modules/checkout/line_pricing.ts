@@ -33,7 +33,7 @@ function selectOptions(item: PricedMenuItem, optionIds: string[], field: string)
 
 /** Prices `lines` from the current menu, and refuses any that the menu no longer allows. */
 export function priceLines(lines: CartLine[], menu: PricedMenuItem[]): OrderLine[] {
-  return lines.map(({ itemId, qty, optionIds = [] }, index) => {
+  return lines.map(({ itemId, qty, optionIds = [], participantIds }, index) => {
     const item = menu.find(({ id }) => id === itemId);
     if (!item || item.archivedAt || !item.available) {
       const message = `Item ${item?.name ?? itemId} is sold out or not on this venue's menu`;
@@ -47,6 +47,7 @@ export function priceLines(lines: CartLine[], menu: PricedMenuItem[]): OrderLine
       options: options.map(({ name }) => name),
       optionIds: options.map(({ id }) => id),
       unitPrice: options.reduce((unitPrice, option) => unitPrice + option.price, item.price),
+      participantIds,
     };
   });
 }

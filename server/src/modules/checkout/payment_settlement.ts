@@ -6,6 +6,7 @@ import { isPastDeadline, lockPayment, toPaymentFailure, transitionPayment } from
 import type { PaymentRow } from '../payments/payment_tables.ts';
 import { completePurchase, type Purchase } from '../payments/purchase.ts';
 import { issueRefunds } from '../payments/refund_service.ts';
+import { prepareSharePurchase } from '../splits/split_service.ts';
 import { prepareCartPurchase } from './cart_purchase.ts';
 import { orderRequestSchema } from './checkout_schemas.ts';
 import { CAPTURE_TIMEOUT_MINUTES, CHECK_INTERVAL_SECONDS } from './payment_timeouts.ts';
@@ -16,9 +17,12 @@ export function createTimeoutError(): ApiError {
 
 /** Validates again what `payment` is for. Throws an `ApiError` when that can no longer be bought for its amounts. */
 async function preparePurchaseAgain(transaction: TransactionContext, payment: PaymentRow): Promise<Purchase> {
+  const { userId, orderId, method: paymentMethod, walletAmount } = payment;
+  if (orderId) return prepareSharePurchase(transaction, userId, orderId, { paymentMethod, walletAmount });
+
   const orderRequest = orderRequestSchema.parse(payment.orderRequest);
-  const purchase = await prepareCartPurchase(transaction, payment.userId, orderRequest, payment.createdAt);
-  if (purchase.walletAmount !== payment.walletAmount || purchase.chargeAmount !== payment.chargeAmount) {
+  const purchase = await prepareCartPurchase(transaction, userId, orderRequest, payment.createdAt);
+  if (purchase.walletAmount !== walletAmount || purchase.chargeAmount !== payment.chargeAmount) {
     throw new ApiError('price_changed', `The amounts of payment ${payment.id} no longer match its cart`, {
       parameters: { total: orderRequest.expectedTotal },
     });

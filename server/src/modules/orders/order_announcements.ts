@@ -10,13 +10,14 @@ import {
   notifyOrderStaff,
 } from './order_notifications.ts';
 import type { OrderRecord } from './order_queries.ts';
+import { listParticipantIds } from './share_queries.ts';
 
 /** Tells everyone who follows the order that it changed. */
 export async function announceOrder(
   context: AppContext,
   { order, venue }: Pick<OrderRecord, 'order' | 'venue'>,
 ): Promise<void> {
-  const customerIds = [order.userId];
+  const customerIds = await listParticipantIds(context, order);
   const staffIds = isReleasedToVenue(order, context.clock.getNow()) ? venue.staffIds : [];
   const recipientIds = [...customerIds, ...staffIds];
   if (order.courierId) recipientIds.push(order.courierId);

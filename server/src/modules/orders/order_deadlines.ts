@@ -3,9 +3,11 @@ import { findNextOpenInstant, type VenueSchedule } from '../venues/opening_hours
 
 const RELEASE_LEAD_MINUTES = 45;
 const ANSWER_TIMEOUT_MINUTES = 15;
+export const SPLIT_TIMEOUT_MINUTES = 15;
 
 interface OrderDeadlines {
   releaseAt: Date;
+  isReleaseAnnounced: boolean;
   answerDueAt: Date;
 }
 
@@ -13,5 +15,9 @@ interface OrderDeadlines {
 export function calculateDeadlines(venue: VenueSchedule, placedAt: Date, scheduledFor: Date | null): OrderDeadlines {
   const releaseAt = scheduledFor ? max([placedAt, subMinutes(scheduledFor, RELEASE_LEAD_MINUTES)]) : placedAt;
   const answerableAt = findNextOpenInstant(venue, releaseAt) ?? releaseAt;
-  return { releaseAt, answerDueAt: addMinutes(answerableAt, ANSWER_TIMEOUT_MINUTES) };
+  return {
+    releaseAt,
+    isReleaseAnnounced: releaseAt <= placedAt,
+    answerDueAt: addMinutes(answerableAt, ANSWER_TIMEOUT_MINUTES),
+  };
 }

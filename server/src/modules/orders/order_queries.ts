@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context/app_context.ts';
 import type { TransactionContext } from '../../context/transaction.ts';
@@ -8,6 +8,8 @@ import { users, type UserRow } from '../users/user_tables.ts';
 import { venues, type VenueRow } from '../venues/venue_tables.ts';
 import { orders, type OrderRow } from './order_tables.ts';
 import { UNFINISHED_STATUSES } from './order_transitions.ts';
+import { listShares, type ShareRecord } from './share_queries.ts';
+import { splitShares } from './share_tables.ts';
 
 const couriers = alias(users, 'couriers');
 
@@ -29,11 +31,14 @@ export interface OrderRecord {
   venue: Pick<VenueRow, keyof typeof orderVenueColumns>;
   customer: Pick<UserRow, 'name' | 'phone'>;
   courierName: string | null;
+  shares: ShareRecord[];
 }
 
 const subjectId = sql.placeholder('subjectId');
 const isUnfinished = inArray(orders.status, UNFINISHED_STATUSES);
-const isOnCustomerPage = and(eq(orders.userId, subjectId), lt(orders.id, sql.placeholder('beforeId')));
+const sharedOrderIds = sql`array(select ${splitShares.orderId} from ${splitShares} where ${eq(splitShares.userId, subjectId)})`;
+const isOwnOrShared = or(eq(orders.userId, subjectId), sql`${orders.id} = any(${sharedOrderIds})`);
+const isOnCustomerPage = and(isOwnOrShared, lt(orders.id, sql.placeholder('beforeId')));
 
 /** `subjectId` is the id of the order, customer, venue or courier that the filter names. */
 const CONDITION_BY_FILTER = {
@@ -64,13 +69,19 @@ const prepareRecordQuery = definePreparedQueryVariants((database, filter: OrderF
 );
 
 /** Lists newest first. Without `bounds` every matching order is returned. */
-export function listOrderRecords(
-  { database, clock }: AppContext,
+export async function listOrderRecords(
+  context: AppContext,
   filter: OrderFilter,
   subjectId: string,
   bounds?: { beforeId: string; rowLimit: number },
 ): Promise<OrderRecord[]> {
-  return prepareRecordQuery(database, filter).execute({ subjectId, now: clock.getNow(), rowLimit: null, ...bounds });
+  const placeholderValues = { subjectId, now: context.clock.getNow(), rowLimit: null, ...bounds };
+  const rows = await prepareRecordQuery(context.database, filter).execute(placeholderValues);
+  const shares = await listShares(
+    context,
+    rows.map(({ order }) => order),
+  );
+  return rows.map((row) => ({ ...row, shares: shares.filter(({ orderId }) => orderId === row.order.id) }));
 }
 
 export async function getOrderRecord(context: AppContext, orderId: string): Promise<OrderRecord> {

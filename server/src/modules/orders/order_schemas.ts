@@ -2,9 +2,12 @@ import { z } from 'zod';
 import { createTextSchema, instantSchema, queryBooleanSchema } from '../../http/common_schemas.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { paymentMethodSchema, refundSchema } from '../payments/payment_schemas.ts';
+import { userSummarySchema } from '../users/user_summary.ts';
 import { venueSchema } from '../venues/venue_schemas.ts';
 import { orderAddressSchema, orderLineSchema } from './order_snapshot_schemas.ts';
+import { SPLIT_TYPES } from './order_tables.ts';
 import { ORDER_MODES, ORDER_STATUSES } from './order_transitions.ts';
+import { SHARE_STATUSES } from './share_tables.ts';
 
 export const orderModeSchema = z.enum(ORDER_MODES).meta({ id: 'OrderMode' });
 export const orderStatusSchema = z.enum(ORDER_STATUSES).meta({ id: 'OrderStatus' });
@@ -22,6 +25,17 @@ export const orderVenueSchema = venueSchema
     timeZone: true,
   })
   .meta({ id: 'OrderVenue' });
+
+export const shareSchema = z
+  .object({
+    orderId: z.string(),
+    userId: z.string(),
+    user: userSummarySchema,
+    amount: z.int(),
+    status: z.enum(SHARE_STATUSES),
+    paidAt: instantSchema.nullable(),
+  })
+  .meta({ id: 'SplitShare' });
 
 export const orderSchema = z
   .object({
@@ -51,6 +65,10 @@ export const orderSchema = z
     paymentMethod: paymentMethodSchema,
     status: orderStatusSchema,
     statusChangedAt: instantSchema,
+    splitType: z.enum(SPLIT_TYPES).nullable(),
+    splitDueAt: instantSchema.nullable(),
+    shares: z.array(shareSchema).optional().describe('Of a split order, for its participants and agents'),
+    groupOrderId: z.string().nullable(),
     answerDueAt: instantSchema.nullable(),
     preparationDueAt: instantSchema.nullable(),
     etaAt: instantSchema.nullable(),

@@ -10,6 +10,7 @@ export const orderLineSchema = z
     options: z.array(z.string()).describe('The names of the chosen options'),
     optionIds: z.array(z.string()),
     unitPrice: z.int().describe('Includes the options'),
+    participantIds: z.array(z.string()).optional().describe('Who pays for it in a split by item; everyone by default'),
   })
   .meta({ id: 'OrderLine' });
 export type OrderLine = z.infer<typeof orderLineSchema>;

@@ -3,18 +3,22 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
 import { runTransaction, type TransactionContext } from '../../context/transaction.ts';
+import { getOnlyRow } from '../../db/query_helpers.ts';
 import { ApiError, createFieldError } from '../../http/api_error.ts';
 import { rewardCompletedOrder } from '../loyalty/loyalty_service.ts';
 import { markCashCollected } from '../payments/payment_service.ts';
 import { refundOrder } from '../payments/refund_service.ts';
 import { releasePromotion } from '../promotions/redemption_service.ts';
 import { DEFAULT_PREPARATION_MINUTES } from '../venues/delivery_rules.ts';
+import { venues } from '../venues/venue_tables.ts';
 import { getOrderRoles, isReleasedToVenue } from './order_access.ts';
 import { announceOrder } from './order_announcements.ts';
+import { calculateDeadlines } from './order_deadlines.ts';
 import { lockOrderRecord, type OrderRecord } from './order_queries.ts';
 import type { StatusChange } from './order_schemas.ts';
 import { orders, orderStatusChanges, type OrderRow } from './order_tables.ts';
 import { isAborted, isCompleted, listNextStatuses, type OrderRole } from './order_transitions.ts';
+import { expireRequestedShares } from './share_queries.ts';
 
 /** Who makes a change. `id` is null for the server. */
 interface ChangeAuthor {
@@ -32,12 +36,17 @@ function assertChangeIsAllowed(order: OrderRow, author: ChangeAuthor, { status, 
       `Role ${roleNames} cannot change a ${order.mode} order from ${order.status} to ${status}`,
     );
   }
-  const isAbortedByOther = isAborted(status) && author.id !== null && author.id !== order.userId;
+  const isAbortedByOther = isAborted(status) && !author.roles.includes('system') && author.id !== order.userId;
   if (isAbortedByOther && !reason)
     throw createFieldError('validation_failed', 'reason', `Required for status ${status}`);
 }
 
-function getChangedColumns(order: OrderRow, change: StatusChange, now: Date): Partial<OrderRow> {
+async function getChangedColumns(
+  { database }: AppContext,
+  order: OrderRow,
+  change: StatusChange,
+  now: Date,
+): Promise<Partial<OrderRow>> {
   // The courier's position is stored only while the order is on the way.
   const columns: Partial<OrderRow> = {
     status: change.status,
@@ -45,6 +54,10 @@ function getChangedColumns(order: OrderRow, change: StatusChange, now: Date): Pa
     courierLat: null,
     courierLng: null,
   };
+  if (change.status === 'placed') {
+    const venue = getOnlyRow(await database.select().from(venues).where(eq(venues.id, order.venueId)));
+    Object.assign(columns, calculateDeadlines(venue, now, order.scheduledFor));
+  }
   if (change.status === 'accepted') {
     columns.preparationDueAt = addMinutes(now, change.preparationMinutes ?? DEFAULT_PREPARATION_MINUTES);
   }
@@ -62,7 +75,7 @@ export async function applyStatusChange(
   assertChangeIsAllowed(record.order, author, change);
   const { database, clock } = transaction;
   const now = clock.getNow();
-  const changedColumns = getChangedColumns(record.order, change, now);
+  const changedColumns = await getChangedColumns(transaction, record.order, change, now);
   const order = { ...record.order, ...changedColumns };
 
   await database.update(orders).set(changedColumns).where(eq(orders.id, order.id));
@@ -75,6 +88,7 @@ export async function applyStatusChange(
     await rewardCompletedOrder(transaction, order);
   }
   if (isAborted(order.status)) {
+    if (record.order.status === 'awaiting_split') await expireRequestedShares(transaction, order.id);
     await releasePromotion(transaction, order.id);
     await refundOrder(transaction, order.id);
   }

@@ -7,6 +7,10 @@ import { venues } from '../venues/venue_tables.ts';
 import type { OrderAddress, OrderLine } from './order_snapshot_schemas.ts';
 import { ORDER_MODES, ORDER_STATUSES } from './order_transitions.ts';
 
+/** In a `hosted` split the organiser pays everything, and the others follow the order with shares of 0. */
+export const SPLIT_TYPES = ['equal', 'by_item', 'hosted'] as const;
+export type SplitType = (typeof SPLIT_TYPES)[number];
+
 export const orders = pgTable(
   'orders',
   {
@@ -36,6 +40,11 @@ export const orders = pgTable(
     paymentMethod: text({ enum: PAYMENT_METHODS }).notNull(),
     status: text({ enum: ORDER_STATUSES }).notNull(),
     statusChangedAt: defineInstantColumn().notNull(),
+    splitType: text({ enum: SPLIT_TYPES }),
+    /** When an order that is still `awaiting_split` is cancelled. */
+    splitDueAt: defineInstantColumn(),
+    /** The shared cart that the order was checked out from. */
+    groupOrderId: uuid(),
     /** When staff first see the order. Null if they never do. */
     releaseAt: defineInstantColumn(),
     isReleaseAnnounced: boolean().notNull().default(false),

@@ -17,8 +17,8 @@ export const COMPLETED_STATUSES: OrderStatus[] = ['delivered', 'picked_up'];
 /** Accepted and still at the venue: a courier can take or release the delivery. */
 export const IN_KITCHEN_STATUSES: OrderStatus[] = ['accepted', 'preparing', 'ready'];
 
-/** How a user stands to an order. `system` is the server itself, acting on a deadline. */
-export type OrderRole = 'customer' | 'staff' | 'courier' | 'agent' | 'system';
+/** How a user stands to an order. A `participant` shares its bill, and `system` is the server applying a rule. */
+export type OrderRole = 'customer' | 'participant' | 'staff' | 'courier' | 'agent' | 'system';
 
 interface Transition {
   from: readonly OrderStatus[];
@@ -28,6 +28,8 @@ interface Transition {
 }
 
 const TRANSITIONS: Transition[] = [
+  { from: ['awaiting_split'], to: 'placed', roles: ['system'] },
+  { from: ['awaiting_split'], to: 'cancelled', roles: ['system'] },
   { from: ['placed'], to: 'accepted', roles: ['staff'] },
   { from: ['placed'], to: 'rejected', roles: ['staff', 'system'] },
   { from: ['accepted'], to: 'preparing', roles: ['staff'] },

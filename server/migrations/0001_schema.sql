@@ -23,6 +23,28 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "booking_guests" (
+	"booking_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reply" text DEFAULT 'invited' NOT NULL,
+	CONSTRAINT "booking_guests_booking_id_user_id_pk" PRIMARY KEY("booking_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"party_size" integer NOT NULL,
+	"discount_pct" integer NOT NULL,
+	"status" text NOT NULL,
+	"note" text,
+	"decline_reason" text,
+	"remind_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "bookings_party_size_range" CHECK ("bookings"."party_size" between 1 and 20)
+);
+--> statement-breakpoint
 CREATE TABLE "calls" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"room_id" uuid NOT NULL,
@@ -454,6 +476,10 @@ CREATE TABLE "oversized_bus_messages" (
 --> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_guests" ADD CONSTRAINT "booking_guests_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_guests" ADD CONSTRAINT "booking_guests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_caller_id_users_id_fk" FOREIGN KEY ("caller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_callee_id_users_id_fk" FOREIGN KEY ("callee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -513,6 +539,11 @@ ALTER TABLE "wallet_transactions" ADD CONSTRAINT "wallet_transactions_actor_id_u
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
+CREATE INDEX "booking_guests_user_id_index" ON "booking_guests" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "bookings_user_id_index" ON "bookings" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "bookings_venue_id_at_index" ON "bookings" USING btree ("venue_id","at");--> statement-breakpoint
+CREATE INDEX "bookings_status_at_index" ON "bookings" USING btree ("status","at");--> statement-breakpoint
+CREATE INDEX "bookings_remind_at_index" ON "bookings" USING btree ("remind_at");--> statement-breakpoint
 CREATE INDEX "calls_caller_id_index" ON "calls" USING btree ("caller_id") WHERE "calls"."status" <> 'ended';--> statement-breakpoint
 CREATE INDEX "calls_callee_id_index" ON "calls" USING btree ("callee_id") WHERE "calls"."status" <> 'ended';--> statement-breakpoint
 CREATE INDEX "on_duty_couriers_earth_point_index" ON "on_duty_couriers" USING gist ("earth_point");--> statement-breakpoint

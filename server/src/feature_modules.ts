@@ -1,6 +1,7 @@
 import { addressModule } from './modules/addresses/address_module.ts';
 import { adminModule } from './modules/admin/admin_module.ts';
 import { authModule } from './modules/auth/auth_module.ts';
+import { bookingModule } from './modules/bookings/booking_module.ts';
 import { callModule } from './modules/calls/call_module.ts';
 import { checkoutModule } from './modules/checkout/checkout_module.ts';
 import { courierModule } from './modules/couriers/courier_module.ts';
@@ -32,6 +33,7 @@ const domainModules: FeatureModule[] = [
   addressModule,
   adminModule,
   authModule,
+  bookingModule,
   callModule,
   checkoutModule,
   courierModule,

@@ -4,6 +4,7 @@ export const addTagTypes = [
   "addresses",
   "admin",
   "auth",
+  "bookings",
   "calls",
   "checkout",
   "orders",
@@ -171,6 +172,103 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/auth/session`, method: "DELETE" }),
         invalidatesTags: ["auth"],
+      }),
+      listBookingSlots: build.query<
+        ListBookingSlotsApiResponse,
+        ListBookingSlotsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}/booking-slots`,
+          params: {
+            date: queryArg.date,
+            partySize: queryArg.partySize,
+          },
+        }),
+        providesTags: ["bookings"],
+      }),
+      createBooking: build.mutation<
+        CreateBookingApiResponse,
+        CreateBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "idempotency-key": queryArg["idempotency-key"],
+          },
+        }),
+        invalidatesTags: ["bookings"],
+      }),
+      listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["bookings"],
+      }),
+      listVenueBookings: build.query<
+        ListVenueBookingsApiResponse,
+        ListVenueBookingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}/bookings`,
+          params: {
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ["bookings"],
+      }),
+      getBooking: build.query<GetBookingApiResponse, GetBookingApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["bookings"],
+      }),
+      cancelBooking: build.mutation<
+        CancelBookingApiResponse,
+        CancelBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["bookings"],
+      }),
+      changeBookingStatus: build.mutation<
+        ChangeBookingStatusApiResponse,
+        ChangeBookingStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/status`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["bookings"],
+      }),
+      inviteGuests: build.mutation<InviteGuestsApiResponse, InviteGuestsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/bookings/${encodeURIComponent(String(queryArg.id))}/guests`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["bookings"],
+        },
+      ),
+      replyToInvitation: build.mutation<
+        ReplyToInvitationApiResponse,
+        ReplyToInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/reply`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["bookings"],
       }),
       startCall: build.mutation<StartCallApiResponse, StartCallApiArg>({
         query: (queryArg) => ({
@@ -1361,6 +1459,75 @@ export type CreateSessionApiArg = {
 };
 export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
+export type ListBookingSlotsApiResponse = /** status 200 Success */ {
+  items: BookingSlot[];
+  nextCursor: string | null;
+};
+export type ListBookingSlotsApiArg = {
+  id: string;
+  date: string;
+  partySize?: number;
+};
+export type CreateBookingApiResponse = /** status 201 Success */ BookingDetail;
+export type CreateBookingApiArg = {
+  /** A repeat with this key returns the first result */
+  "idempotency-key"?: string;
+  body: {
+    venueId: string;
+    at: string;
+    partySize: number;
+    note?: string;
+    /** The discount that the user saw; any other refuses the booking */
+    expectedDiscountPct?: number;
+  };
+};
+export type ListBookingsApiResponse = /** status 200 Success */ {
+  items: Booking[];
+  nextCursor: string | null;
+};
+export type ListBookingsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type ListVenueBookingsApiResponse = /** status 200 Success */ {
+  items: Booking[];
+  nextCursor: string | null;
+};
+export type ListVenueBookingsApiArg = {
+  id: string;
+  date?: string;
+};
+export type GetBookingApiResponse = /** status 200 Success */ BookingDetail;
+export type GetBookingApiArg = {
+  id: string;
+};
+export type CancelBookingApiResponse = /** status 200 Success */ BookingDetail;
+export type CancelBookingApiArg = {
+  id: string;
+};
+export type ChangeBookingStatusApiResponse =
+  /** status 200 Success */ BookingDetail;
+export type ChangeBookingStatusApiArg = {
+  id: string;
+  body: {
+    status: BookingStatus;
+    reason?: string;
+  };
+};
+export type InviteGuestsApiResponse = unknown;
+export type InviteGuestsApiArg = {
+  id: string;
+  body: {
+    friendIds: string[];
+  };
+};
+export type ReplyToInvitationApiResponse = unknown;
+export type ReplyToInvitationApiArg = {
+  id: string;
+  body: {
+    reply: "going" | "declined";
+  };
+};
 export type StartCallApiResponse = /** status 201 Success */ Call;
 export type StartCallApiArg = {
   body: {
@@ -2481,6 +2648,12 @@ export type ServerEvent =
       };
     }
   | {
+      type: "booking.changed";
+      data: {
+        bookingId: string;
+      };
+    }
+  | {
       type: "call.invite";
       data: Call;
     }
@@ -2757,6 +2930,71 @@ export type User = {
   mapVisible: boolean;
   isOnboarded: boolean;
 };
+export type BookingSlot = {
+  at: string;
+  isAvailable: boolean;
+};
+export type OrderVenue = {
+  id: string;
+  name: string;
+  type: VenueType;
+  cuisines: string[];
+  coverThumbnailUrl: string | null;
+  addressLine: string;
+  lat: number;
+  lng: number;
+  timeZone: string;
+};
+export type BookingStatus =
+  "requested" | "confirmed" | "declined" | "cancelled" | "completed";
+export type GuestReply = "invited" | "going" | "declined";
+export type BookingDetail = {
+  id: string;
+  userId: string;
+  hostName: string;
+  venueId: string;
+  venue: OrderVenue;
+  at: string;
+  partySize: number;
+  discountPct: number;
+  status: BookingStatus;
+  /** Not shown to guests */
+  note: string | null;
+  declineReason: string | null;
+  isUpcoming: boolean;
+  cancellableUntil: string;
+  canCancel: boolean;
+  /** The statuses that the caller may set as staff */
+  nextStatuses: BookingStatus[];
+  guests: {
+    id: string;
+    name: string;
+    username: string;
+    avatarUrl: string | null;
+    reply: GuestReply;
+  }[];
+  /** How many more friends the caller may invite */
+  openSeatCount: number;
+};
+export type Booking = {
+  id: string;
+  userId: string;
+  hostName: string;
+  venueId: string;
+  venue: OrderVenue;
+  at: string;
+  partySize: number;
+  discountPct: number;
+  status: BookingStatus;
+  /** Not shown to guests */
+  note: string | null;
+  declineReason: string | null;
+  isUpcoming: boolean;
+  cancellableUntil: string;
+  canCancel: boolean;
+  /** The statuses that the caller may set as staff */
+  nextStatuses: BookingStatus[];
+};
 export type CallProgress = {
   id: string;
   status: "ringing" | "active" | "ended";
@@ -2815,17 +3053,6 @@ export type Payment = {
   } | null;
   deadlineAt: string | null;
   createdAt: string;
-};
-export type OrderVenue = {
-  id: string;
-  name: string;
-  type: VenueType;
-  cuisines: string[];
-  coverThumbnailUrl: string | null;
-  addressLine: string;
-  lat: number;
-  lng: number;
-  timeZone: string;
 };
 export type OrderAddress = {
   id: string;
@@ -3496,6 +3723,15 @@ export const {
   useExportCourierCashQuery,
   useCreateSessionMutation,
   useDeleteSessionMutation,
+  useListBookingSlotsQuery,
+  useCreateBookingMutation,
+  useListBookingsQuery,
+  useListVenueBookingsQuery,
+  useGetBookingQuery,
+  useCancelBookingMutation,
+  useChangeBookingStatusMutation,
+  useInviteGuestsMutation,
+  useReplyToInvitationMutation,
   useStartCallMutation,
   useFindIncomingCallQuery,
   useAcceptCallMutation,

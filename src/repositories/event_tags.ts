@@ -6,6 +6,7 @@ export type CacheTag = (typeof addTagTypes)[number];
 /** The cached data that each realtime event makes stale. */
 export const STALE_TAGS_BY_EVENT: Partial<Record<ServerEvent['type'], CacheTag[]>> = {
   'account.changed': ['users', 'promotions', 'wallet'],
+  'booking.changed': ['bookings'],
   'courier.jobs': ['couriers'],
   'friends.changed': ['friends', 'nearby', 'posts'],
   'payment.status': ['checkout'],

@@ -10,9 +10,14 @@ import { convertPhoto } from '../../src/modules/media/photo_conversion.ts';
 import { storePhoto, writePhotoFiles } from '../../src/modules/media/upload_service.ts';
 import { MEDIA_VARIANTS } from '../../src/providers/media_storage.ts';
 
+/** Venues of one cuisine share their pictures, and converting is most of the seed's time. */
+const conversionBySource = new WeakMap<Buffer, ReturnType<typeof convertPhoto>>();
+
 /** Stores `source` (SVG, PNG, JPEG or WebP) as an upload, for a service that attaches it. Returns the media id. */
 export async function seedUpload(context: AppContext, source: Buffer, uploaderId: string): Promise<string> {
-  const { id } = await storePhoto(context, { uploaderId }, await convertPhoto(sharp(source)));
+  const conversion = conversionBySource.get(source) ?? convertPhoto(sharp(source));
+  conversionBySource.set(source, conversion);
+  const { id } = await storePhoto(context, { uploaderId }, await conversion);
   await context.database.execute(sql`insert into dev_photo_sources values (${id}, ${source})`);
   return id;
 }

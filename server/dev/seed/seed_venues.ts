@@ -28,8 +28,10 @@ const STREET_NAMES = ['Market Street', 'Ferry Lane', 'Orchard Avenue', 'Mill Roa
 /** Spreads venues evenly around the centre. */
 const GOLDEN_ANGLE_DEGREES = 137.5;
 
+const pictureByItemName = new Map<string, Promise<Buffer>>();
+
 /** The file in `SEED_PHOTO_DIRECTORY` that is named after the item, such as `pad_thai.webp`. */
-async function readItemPhoto(itemName: string): Promise<Buffer | undefined> {
+function readItemPhoto(itemName: string): Promise<Buffer> | undefined {
   const directory = process.env.SEED_PHOTO_DIRECTORY;
   if (!directory) return undefined;
   const pathStem = path.resolve(directory, itemName.toLowerCase().replaceAll(' ', '_'));
@@ -40,7 +42,7 @@ async function readItemPhoto(itemName: string): Promise<Buffer | undefined> {
 async function createCoverPicture(seed: VenueSeed, menu: MenuItemSeed[], index: number): Promise<Buffer> {
   const signatureIcons = menu.find(({ name }) => name === seed.signatureItem)?.iconNames ?? [];
   const iconNames = new Set([...signatureIcons, ...menu.flatMap((item) => item.iconNames.slice(0, 1))]);
-  return (await readItemPhoto(seed.signatureItem)) ?? composeTablePicture([...iconNames], index);
+  return readItemPhoto(seed.signatureItem) ?? composeTablePicture([...iconNames], index);
 }
 
 function buildVenueRow(seed: VenueSeed, index: number, now: Date, timeZone: string): typeof venues.$inferInsert {
@@ -81,8 +83,10 @@ async function seedMenuItem(
   sortIndex: number,
 ): Promise<MenuItemRow> {
   const composePicture = venue.type === 'grocery' ? composeProductPicture : composeDishPicture;
-  const picture = (await readItemPhoto(item.name)) ?? (await composePicture(item.iconNames, sortIndex));
-  const photoMediaId = await seedPhoto(context, picture, staff.id, 'menu');
+  const picture =
+    pictureByItemName.get(item.name) ?? readItemPhoto(item.name) ?? composePicture(item.iconNames, sortIndex);
+  pictureByItemName.set(item.name, picture);
+  const photoMediaId = await seedPhoto(context, await picture, staff.id, 'menu');
   const options = buildOptions(item.options, item.optionGroups, []);
   return getOnlyRow(
     await context.database

@@ -41,3 +41,22 @@ export function toPage<Item extends { id: string }>(rows: Item[], limit: number)
 export function toSinglePage<Item>(items: Item[]): Page<Item> {
   return { items, nextCursor: null };
 }
+
+/** The query of a list in any other order. The cursor is the number of items before the page. */
+export const offsetPageQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,6}$/, 'Expected the nextCursor of a previous page')
+    .optional(),
+  limit: pageLimitSchema,
+});
+export type OffsetPageQuery = z.infer<typeof offsetPageQuerySchema>;
+
+export function getOffsetBounds({ cursor, limit }: OffsetPageQuery): { offset: number; rowLimit: number } {
+  return { offset: Number(cursor ?? 0), rowLimit: limit + 1 };
+}
+
+export function toOffsetPage<Item>(rows: Item[], query: OffsetPageQuery): Page<Item> {
+  const nextOffset = getOffsetBounds(query).offset + query.limit;
+  return { items: rows.slice(0, query.limit), nextCursor: rows.length > query.limit ? String(nextOffset) : null };
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, positionQuerySchema, queryBooleanSchema } from '../../http/common_schemas.ts';
-import { pageLimitSchema } from '../../http/pagination.ts';
+import { offsetPageQuerySchema, pageLimitSchema } from '../../http/pagination.ts';
 import { menuItemSchema } from '../menus/menu_schemas.ts';
 import { venueSchema, venueTypeSchema } from '../venues/venue_schemas.ts';
 
@@ -59,11 +59,7 @@ export type Dish = z.infer<typeof dishSchema>;
 export const dishListQuerySchema = positionQuerySchema.extend({
   query: createTextSchema(100).min(1),
   isOpenOnly: queryBooleanSchema.default(false),
-  cursor: z
-    .string()
-    .regex(/^\d{1,6}$/, 'Expected the nextCursor of a previous page')
-    .optional(),
-  limit: pageLimitSchema,
+  ...offsetPageQuerySchema.shape,
 });
 export type DishListQuery = z.infer<typeof dishListQuerySchema>;
 

@@ -2,7 +2,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
 import { definePreparedQueryVariants } from '../../db/query_helpers.ts';
 import { matchSearchText } from '../../db/text_search.ts';
-import type { Page } from '../../http/pagination.ts';
+import { getOffsetBounds, toOffsetPage, type Page } from '../../http/pagination.ts';
 import { getPublicMediaUrl } from '../media/media_urls.ts';
 import { menuItems } from '../menus/menu_tables.ts';
 import { venues } from '../venues/venue_tables.ts';
@@ -38,18 +38,16 @@ const prepareDishQuery = definePreparedQueryVariants((database, { isOpenOnly }: 
     .offset(sql.placeholder('offset')),
 );
 
-/** Finds available dishes by name, nearest venue first. The cursor is an offset. */
+/** Finds available dishes by name, nearest venue first. */
 export async function searchDishes(
   { database, clock, config }: AppContext,
   filter: DishListQuery,
 ): Promise<Page<Dish>> {
-  const offset = Number(filter.cursor ?? 0);
   const query = prepareDishQuery(database, { isOpenOnly: filter.isOpenOnly });
-  const rows = await query.execute({ ...filter, offset, rowLimit: filter.limit + 1, now: clock.getNow() });
-  return {
-    items: rows
-      .slice(0, filter.limit)
-      .map((row) => ({ ...row, photoThumbnailUrl: getPublicMediaUrl(config, row.photoMediaId, 'thumbnail') })),
-    nextCursor: rows.length > filter.limit ? String(offset + filter.limit) : null,
-  };
+  const rows = await query.execute({ ...filter, ...getOffsetBounds(filter), now: clock.getNow() });
+  const dishes = rows.map((row) => ({
+    ...row,
+    photoThumbnailUrl: getPublicMediaUrl(config, row.photoMediaId, 'thumbnail'),
+  }));
+  return toOffsetPage(dishes, filter);
 }

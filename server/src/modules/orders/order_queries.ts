@@ -13,7 +13,7 @@ import { splitShares } from './share_tables.ts';
 
 const couriers = alias(users, 'couriers');
 
-const orderVenueColumns = {
+export const orderVenueColumns = {
   id: venues.id,
   type: venues.type,
   cuisines: venues.cuisines,

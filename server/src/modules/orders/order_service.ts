@@ -6,7 +6,7 @@ import { definePreparedQuery } from '../../db/query_helpers.ts';
 import { ApiError } from '../../http/api_error.ts';
 import { getNewestFirstBounds, toPage, type Page } from '../../http/pagination.ts';
 import { listRefunds } from '../payments/refund_service.ts';
-import { getVisibleVenue, isVenueStaff } from '../venues/venue_access.ts';
+import { getStaffedVenue } from '../venues/venue_access.ts';
 import { venues } from '../venues/venue_tables.ts';
 import { toOrder } from './order_access.ts';
 import { getOrderRecord, listOrderRecords, lockOrderRecord } from './order_queries.ts';
@@ -44,9 +44,7 @@ export async function listOwnOrders(context: AppContext, actor: Actor, query: Or
 
 /** The released, unfinished orders of a venue, oldest first. */
 export async function listVenueQueue(context: AppContext, actor: Actor, venueId: string): Promise<Order[]> {
-  if (!isVenueStaff(actor, await getVisibleVenue(context, actor, venueId))) {
-    throw new ApiError('forbidden', `User ${actor.id} is not staff of venue ${venueId}`);
-  }
+  await getStaffedVenue(context, actor, venueId);
   const records = await listOrderRecords(context, 'venueQueue', venueId);
   return records.toReversed().map((record) => toOrder(context, actor, record));
 }

@@ -36,6 +36,11 @@ export async function getManagedVenue(context: AppContext, actor: Actor, venueId
   return venue;
 }
 
+/** Orders and bookings name customers, so unlike the menu they are closed to admins. */
+export async function getStaffedVenue(context: AppContext, actor: Actor, venueId: string): Promise<VenueRow> {
+  return getManagedVenue(context, { ...actor, roles: actor.roles.filter((role) => role === 'staff') }, venueId);
+}
+
 /** Serialises the transactions that change a venue's cover, menu or bookings. */
 export async function lockVenue({ database }: TransactionContext, venueId: string): Promise<VenueRow> {
   return getOnlyRow(await database.select().from(venues).where(eq(venues.id, venueId)).for('no key update'));

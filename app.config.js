@@ -9,5 +9,6 @@ module.exports = function extendConfig({ config }) {
   const iosUrlScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
   if (iosUrlScheme) plugins.push(['react-native-nitro-google-signin', { iosUrlScheme }]);
 
-  return { ...config, plugins };
+  const android = { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_FILE };
+  return { ...config, android, plugins };
 };

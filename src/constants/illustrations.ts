@@ -2,6 +2,7 @@
 export const ILLUSTRATIONS = {
   alarmClock: require('../../assets/illustrations/alarm_clock.webp'),
   avocado: require('../../assets/illustrations/avocado.webp'),
+  bell: require('../../assets/illustrations/bell.webp'),
   bellhopBell: require('../../assets/illustrations/bellhop_bell.webp'),
   bread: require('../../assets/illustrations/bread.webp'),
   broccoli: require('../../assets/illustrations/broccoli.webp'),
@@ -16,6 +17,7 @@ export const ILLUSTRATIONS = {
   goldMedal: require('../../assets/illustrations/1st_place_medal.webp'),
   greenSalad: require('../../assets/illustrations/green_salad.webp'),
   hamburger: require('../../assets/illustrations/hamburger.webp'),
+  headphone: require('../../assets/illustrations/headphone.webp'),
   hotBeverage: require('../../assets/illustrations/hot_beverage.webp'),
   hotPepper: require('../../assets/illustrations/hot_pepper.webp'),
   hourglassNotDone: require('../../assets/illustrations/hourglass_not_done.webp'),
@@ -39,6 +41,7 @@ export const ILLUSTRATIONS = {
   shortcake: require('../../assets/illustrations/shortcake.webp'),
   silverMedal: require('../../assets/illustrations/2nd_place_medal.webp'),
   spaghetti: require('../../assets/illustrations/spaghetti.webp'),
+  speechBalloon: require('../../assets/illustrations/speech_balloon.webp'),
   steamingBowl: require('../../assets/illustrations/steaming_bowl.webp'),
   stuffedFlatbread: require('../../assets/illustrations/stuffed_flatbread.webp'),
   sushi: require('../../assets/illustrations/sushi.webp'),

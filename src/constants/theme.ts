@@ -34,7 +34,10 @@ export const LIGHT_COLORS = {
   /** Viewers and calls are black in both themes. */
   media: '#000000',
   mediaOverlay: 'rgba(0, 0, 0, 0.55)',
+  mediaControl: '#3A3A3C',
   onMedia: '#FFFFFF',
+  callAccept: '#15803D',
+  callEnd: '#DC2626',
 };
 
 export type ThemeColors = typeof LIGHT_COLORS;

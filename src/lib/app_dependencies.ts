@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { PushProvider } from './push/push_provider';
 
 export interface SignInButtonProps {
   isBusy: boolean;
@@ -10,5 +11,7 @@ export interface SignInButtonProps {
 export interface AppDependencies {
   apiUrl: string;
   SignInButton: ComponentType<SignInButtonProps>;
+  /** Absent where the device cannot receive pushes. */
+  pushProvider?: PushProvider;
   reportError: (error: unknown) => void;
 }

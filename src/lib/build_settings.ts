@@ -5,6 +5,7 @@ interface BuildSettings {
   googleWebClientId: string;
   googleIosClientId?: string;
   sentryDsn?: string;
+  expoProjectId?: string;
 }
 
 function requireSetting(name: string, value: string | undefined): string {
@@ -22,6 +23,7 @@ export function readBuildSettings(): BuildSettings {
         ? requireSetting('EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID', process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID)
         : undefined,
     sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+    expoProjectId: process.env.EXPO_PUBLIC_EXPO_PROJECT_ID,
   };
 }
 

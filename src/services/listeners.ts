@@ -1,13 +1,21 @@
 import type { StartListening } from '@/store/app_store';
 import { addCacheRefreshListeners } from './cache_refresh_service';
+import { addCallListeners } from './call_service';
+import { addChatListeners } from './chat_service';
 import { addCourierListener } from './courier_service';
+import { addOutboxListener } from './outbox_service';
+import { addPushListeners } from './push_service';
 import { addSessionListeners } from './session_service';
 import { addTrackingListener } from './tracking_service';
 
 /** Registers every side effect that follows a Redux action. */
 export function addListeners(startListening: StartListening): void {
   addCacheRefreshListeners(startListening);
+  addCallListeners(startListening);
+  addChatListeners(startListening);
   addCourierListener(startListening);
+  addOutboxListener(startListening);
+  addPushListeners(startListening);
   addSessionListeners(startListening);
   addTrackingListener(startListening);
 }

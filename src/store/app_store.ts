@@ -14,19 +14,25 @@ import type { HttpClient } from '@/lib/http/http_client';
 import type { RealtimeClient } from '@/lib/realtime/realtime_client';
 import { accountSlice } from './account_slice';
 import { authSlice } from './auth_slice';
+import { callSlice } from './call_slice';
 import { cartSlice } from './cart_slice';
 import { checkoutSlice } from './checkout_slice';
 import { connectionSlice } from './connection_slice';
+import { outboxSlice } from './outbox_slice';
 import { persistSlice } from './persistence';
+import { pushSlice } from './push_slice';
 import { settingsSlice } from './settings_slice';
 
 const rootReducer = combineReducers({
   [api.reducerPath]: api.reducer,
   account: persistSlice(accountSlice),
   auth: authSlice.reducer,
+  call: callSlice.reducer,
   cart: persistSlice(cartSlice),
   checkout: persistSlice(checkoutSlice),
   connection: connectionSlice.reducer,
+  outbox: persistSlice(outboxSlice),
+  push: persistSlice(pushSlice),
   settings: persistSlice(settingsSlice),
 });
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
+import { NotificationsButton } from '@/components/notifications/notifications_button';
 import { AppText } from '@/components/visuals/app_text';
 import { Avatar } from '@/components/visuals/avatar';
 import { RADII, SPACING } from '@/constants/layout';
@@ -31,6 +32,7 @@ export function TabScreen({ title, actions, children }: TabScreenProps): ReactEl
         )}
       </Row>
       {actions}
+      <NotificationsButton />
       <Touchable label="Your profile" style={styles.avatar} onPress={() => router.push('/profile')}>
         <Avatar person={account} size={40} />
       </Touchable>

@@ -1,5 +1,6 @@
 import type { Href } from 'expo-router';
 import type { IconName } from '@/components/visuals/icon';
+import { useCountUnreadMessagesQuery } from '@/generated/api';
 
 export interface NavigationItem {
   label: string;
@@ -12,9 +13,18 @@ export interface NavigationItem {
 }
 
 export function useNavigationItems(): NavigationItem[] {
+  const unreadMessageCount = useCountUnreadMessagesQuery().data?.unreadCount ?? 0;
   return [
     { kind: 'tab', label: 'Home', href: '/', icon: 'home-outline', activeIcon: 'home' },
     { kind: 'tab', label: 'Wallet', href: '/wallet', icon: 'wallet-outline', activeIcon: 'wallet' },
+    {
+      kind: 'link',
+      label: 'Chats',
+      href: '/chats',
+      icon: 'chatbubbles-outline',
+      activeIcon: 'chatbubbles',
+      badgeCount: unreadMessageCount,
+    },
     { kind: 'link', label: 'Orders', href: '/orders', icon: 'receipt-outline', activeIcon: 'receipt' },
     { kind: 'link', label: 'Profile', href: '/profile', icon: 'person-outline', activeIcon: 'person' },
   ];

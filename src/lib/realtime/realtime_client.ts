@@ -1,9 +1,16 @@
+import './message_event_polyfill';
 import ReconnectingWebSocket from 'partysocket/ws';
 import type { ClientEvent, ServerEvent } from '@/generated/api';
 
 const HEARTBEAT_INTERVAL_MS = 20_000;
 const CLOSE_CODE_SIGNED_OUT = 4401;
-const BACKOFF_OPTIONS = { minReconnectionDelay: 500, maxReconnectionDelay: 10_000, reconnectionDelayGrowFactor: 1.6 };
+/** The random part keeps the devices of a restarted server from all returning at once. */
+const BACKOFF_OPTIONS = {
+  minReconnectionDelay: 300 + Math.random() * 400,
+  maxReconnectionDelay: 10_000,
+  reconnectionDelayGrowFactor: 1.6,
+  connectionTimeout: 15_000,
+};
 
 interface RealtimeHandlers {
   onEvent: (event: ServerEvent) => void;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll_content';
 import { Section } from '@/components/layout/section';
+import { PushPrompt } from '@/components/notifications/push_prompt';
 import { SettingsGroup } from '@/components/rows/settings_group';
 import { SwitchRow } from '@/components/rows/settings_row';
 import { EmptyState } from '@/components/states/empty_state';
@@ -77,6 +78,7 @@ function CourierDashboard({ jobs, onRefresh }: { jobs: CourierJobs; onRefresh: (
           onChange={duty.changeDuty}
         />
       </SettingsGroup>
+      {jobs.isOnDuty && <PushPrompt benefit="Hear about new deliveries when Tuckin is closed." isPersistent />}
       {jobs.assignedOrders.length > 0 && (
         <Section title="Your deliveries">
           {jobs.assignedOrders.map((order) => (

@@ -8,6 +8,8 @@ import { useGetAccountQuery, useGetConfigQuery, useListAddressesQuery } from '@/
 import { useAppSelector } from '@/hooks/use_app_store';
 import { useLayout } from '@/hooks/use_layout';
 import { useTheme } from '@/hooks/use_theme';
+import { CallOverlay } from '@/screens/call/call_overlay';
+import { PushHandler } from './push_handler';
 
 /** Keeps the queries subscribed whose results the account slice stores. */
 function AccountSync(): null {
@@ -34,6 +36,8 @@ export function SignedInLayout(): ReactElement | null {
           <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
         </Column>
       </Row>
+      <PushHandler />
+      <CallOverlay />
     </Portal.Host>
   );
 }

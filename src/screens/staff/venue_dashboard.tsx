@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollContent } from '@/components/layout/scroll_content';
+import { PushPrompt } from '@/components/notifications/push_prompt';
 import { QueryView } from '@/components/states/query_view';
 import { RowsSkeleton } from '@/components/states/skeleton';
 import { WorkBanner } from '@/components/work/work_banner';
@@ -21,6 +22,7 @@ export function VenueDashboard({ venue }: { venue: StaffVenue }): ReactElement {
           { label: 'Sales today', value: formatMoney(venue.today.sales) },
         ]}
       />
+      <PushPrompt benefit="Hear about new orders when Tuckin is closed." isPersistent />
       <QueryView query={orderQuery} skeleton={<RowsSkeleton />}>
         {({ items }) => <OrderBoard orders={items} />}
       </QueryView>

@@ -1,13 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/controls/button';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll_content';
 import { TwoPanes } from '@/components/layout/two_panes';
+import { PushPrompt } from '@/components/notifications/push_prompt';
 import { OrderReceipt } from '@/components/orders/order_receipt';
 import { OrderTimeline } from '@/components/orders/order_timeline';
 import { QueryView } from '@/components/states/query_view';
 import { ScreenSkeleton } from '@/components/states/skeleton';
 import { useGetOrderQuery } from '@/generated/api';
+import { useChatOpener } from '@/hooks/use_chat_opener';
 import { useLayout } from '@/hooks/use_layout';
 import { OrderActions } from './order_actions';
 import { OrderHeadline } from './order_headline';
@@ -21,6 +24,7 @@ const ETA_REFRESH_INTERVAL_MS = 60_000;
 export function TrackingScreen(): ReactElement {
   const { orderId } = useLocalSearchParams<{ orderId: string }>();
   const { isDesktop } = useLayout();
+  const { openSupportChat, isOpening } = useChatOpener();
   const query = useGetOrderQuery({ id: orderId }, { pollingInterval: ETA_REFRESH_INTERVAL_MS });
   return (
     <Screen title={query.currentData ? `Order ${query.currentData.shortCode}` : 'Order'}>
@@ -32,9 +36,17 @@ export function TrackingScreen(): ReactElement {
                 <>
                   <TrackingCover order={order} />
                   <OrderHeadline order={order} />
+                  {order.etaAt !== null && <PushPrompt benefit="Follow this order without keeping Tuckin open." />}
                   {(order.canRate || order.rating !== null) && <RatingCard order={order} />}
                   <OrderTimeline timeline={order.timeline} mode={order.mode} timeZone={order.venue.timeZone} />
                   <OrderActions order={order} />
+                  <Button
+                    label="Chat with support"
+                    icon="headset-outline"
+                    variant="neutral"
+                    isBusy={isOpening}
+                    onPress={() => openSupportChat(order.id)}
+                  />
                 </>
               }
               end={

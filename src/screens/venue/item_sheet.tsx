@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { ShareButton } from '@/components/chat/share_button';
 import { Button } from '@/components/controls/button';
 import { Stepper } from '@/components/controls/stepper';
 import { Row } from '@/components/layout/stacks';
@@ -59,7 +60,10 @@ export function ItemSheet({ venue, item, onClose }: ItemSheetProps): ReactElemen
   return (
     <Sheet title={item.name} footer={footer} onClose={onClose}>
       {item.photoUrl !== null && <Picture url={item.photoUrl} style={styles.photo} />}
-      {item.description ? <AppText>{item.description}</AppText> : null}
+      <Row>
+        <AppText isFlexible>{item.description || item.category}</AppText>
+        <ShareButton card={{ type: 'dish', id: item.id }} name={item.name} />
+      </Row>
       {item.allergens.length > 0 && (
         <Notice tone="neutral" icon="warning-outline" message={`Contains ${item.allergens.join(', ').toLowerCase()}`} />
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ShareButton } from '@/components/chat/share_button';
 import { RoundButton } from '@/components/controls/round_button';
 import { SearchField } from '@/components/forms/search_field';
 import { BackButton, HeaderBar } from '@/components/layout/screen';
@@ -49,6 +50,7 @@ export function VenueTopBar({
             variant={variant}
             onPress={() => onSearchTextChange('')}
           />
+          <ShareButton card={{ type: 'venue', id: venue.id }} name={venue.name} variant={variant} />
           <FavoriteButton venue={venue} variant={variant} />
         </HeaderBar>
       ) : (

@@ -1,0 +1,1 @@
+export { GroupDetailsScreen as default } from '@/screens/chat/group_details_screen';

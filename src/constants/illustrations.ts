@@ -8,6 +8,7 @@ export const ILLUSTRATIONS = {
   broccoli: require('../../assets/illustrations/broccoli.webp'),
   convenienceStore: require('../../assets/illustrations/convenience_store.webp'),
   cooking: require('../../assets/illustrations/cooking.webp'),
+  creditCard: require('../../assets/illustrations/credit_card.webp'),
   croissant: require('../../assets/illustrations/croissant.webp'),
   cryingFace: require('../../assets/illustrations/crying_face.webp'),
   curryRice: require('../../assets/illustrations/curry_rice.webp'),
@@ -15,6 +16,7 @@ export const ILLUSTRATIONS = {
   dumpling: require('../../assets/illustrations/dumpling.webp'),
   gemStone: require('../../assets/illustrations/gem_stone.webp'),
   goldMedal: require('../../assets/illustrations/1st_place_medal.webp'),
+  graduationCap: require('../../assets/illustrations/graduation_cap.webp'),
   greenSalad: require('../../assets/illustrations/green_salad.webp'),
   hamburger: require('../../assets/illustrations/hamburger.webp'),
   headphone: require('../../assets/illustrations/headphone.webp'),
@@ -47,6 +49,7 @@ export const ILLUSTRATIONS = {
   sushi: require('../../assets/illustrations/sushi.webp'),
   taco: require('../../assets/illustrations/taco.webp'),
   worldMap: require('../../assets/illustrations/world_map.webp'),
+  wrappedGift: require('../../assets/illustrations/wrapped_gift.webp'),
 } satisfies Record<string, number>;
 
 export type IllustrationName = keyof typeof ILLUSTRATIONS;

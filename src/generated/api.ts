@@ -1307,6 +1307,13 @@ const injectedRtkApi = api
         query: () => ({ url: `/wallet` }),
         providesTags: ["wallet"],
       }),
+      getLatestReward: build.query<
+        GetLatestRewardApiResponse,
+        GetLatestRewardApiArg
+      >({
+        query: () => ({ url: `/wallet/latest-reward` }),
+        providesTags: ["wallet"],
+      }),
       listWalletTransactions: build.query<
         ListWalletTransactionsApiResponse,
         ListWalletTransactionsApiArg
@@ -2413,6 +2420,8 @@ export type RemoveFavoriteApiArg = {
 };
 export type GetWalletApiResponse = /** status 200 Success */ Wallet;
 export type GetWalletApiArg = void;
+export type GetLatestRewardApiResponse = /** status 200 Success */ Reward;
+export type GetLatestRewardApiArg = void;
 export type ListWalletTransactionsApiResponse = /** status 200 Success */ {
   items: WalletTransaction[];
   nextCursor: string | null;
@@ -3697,6 +3706,12 @@ export type Wallet = {
     cashbackPct: number;
   } | null;
 };
+export type Reward = {
+  level: Level;
+  cashbackPct: number;
+  completedOrders: number;
+  cashbackAmount: number;
+};
 export type WalletTransaction = {
   id: string;
   userId: string;
@@ -3844,6 +3859,7 @@ export const {
   useAddFavoriteMutation,
   useRemoveFavoriteMutation,
   useGetWalletQuery,
+  useGetLatestRewardQuery,
   useListWalletTransactionsQuery,
   useAdjustWalletMutation,
   useUploadMediaMutation,

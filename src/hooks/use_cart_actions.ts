@@ -8,8 +8,10 @@ import {
   getLineKey,
   linesAdded,
   MAX_LINE_COUNT,
+  splitRestored,
   type CartVenue,
 } from '@/store/cart_slice';
+import { promoCodeChosen } from '@/store/checkout_slice';
 import { useAppStore } from './use_app_store';
 import { useFeedback } from './use_feedback';
 
@@ -18,6 +20,8 @@ interface CartActions {
   addLines: (venue: CartVenue, lines: OrderLine[]) => Promise<boolean>;
   /** Makes a past order the cart, and opens Checkout. */
   repeatOrder: (order: Order) => Promise<void>;
+  /** Makes a failed split the cart as it was, and opens Checkout. */
+  restoreSplit: (order: Order) => Promise<void>;
 }
 
 export function useCartActions(): CartActions {
@@ -57,6 +61,13 @@ export function useCartActions(): CartActions {
       router.push('/checkout');
     }
 
-    return { addLines, repeatOrder };
+    async function restoreSplit(order: Order): Promise<void> {
+      if (!(await clearCartWithConsent())) return;
+      store.dispatch(splitRestored(order));
+      if (order.promoCode) store.dispatch(promoCodeChosen(order.promoCode));
+      router.push('/checkout');
+    }
+
+    return { addLines, repeatOrder, restoreSplit };
   }, [store, requestConfirmation, showMessage]);
 }

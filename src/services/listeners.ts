@@ -2,6 +2,7 @@ import type { StartListening } from '@/store/app_store';
 import { addCacheRefreshListeners } from './cache_refresh_service';
 import { addCallListeners } from './call_service';
 import { addChatListeners } from './chat_service';
+import { addPaymentListeners } from './checkout_service';
 import { addCourierListener } from './courier_service';
 import { addOutboxListener } from './outbox_service';
 import { addPushListeners } from './push_service';
@@ -14,6 +15,7 @@ export function addListeners(startListening: StartListening): void {
   addCallListeners(startListening);
   addChatListeners(startListening);
   addCourierListener(startListening);
+  addPaymentListeners(startListening);
   addOutboxListener(startListening);
   addPushListeners(startListening);
   addSessionListeners(startListening);

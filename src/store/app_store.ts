@@ -18,6 +18,7 @@ import { callSlice } from './call_slice';
 import { cartSlice } from './cart_slice';
 import { checkoutSlice } from './checkout_slice';
 import { connectionSlice } from './connection_slice';
+import { invitationSlice } from './invitation_slice';
 import { outboxSlice } from './outbox_slice';
 import { persistSlice } from './persistence';
 import { pushSlice } from './push_slice';
@@ -31,6 +32,7 @@ const rootReducer = combineReducers({
   cart: persistSlice(cartSlice),
   checkout: persistSlice(checkoutSlice),
   connection: connectionSlice.reducer,
+  invitation: persistSlice(invitationSlice),
   outbox: persistSlice(outboxSlice),
   push: persistSlice(pushSlice),
   settings: persistSlice(settingsSlice),

@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createScenario, creditWallet } from '../support/api_fixtures';
 import { openApp, pressControl, server, setConnected, typeText } from '../support/app_harness';
-
-async function openCheckout({ customer, venue }) {
-  await openApp(customer, `/venues/${venue.id}`);
-  await pressControl('Add Margherita');
-  await pressControl(/^View cart/);
-}
+import { openCheckout } from '../support/checkout_actions';
 
 async function submitOrder({ customer }, total = '$10.00') {
   await pressControl(`Place order, ${total}`);

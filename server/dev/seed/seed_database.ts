@@ -3,6 +3,8 @@ import type { DevContext } from '../dev_context.ts';
 import { seedAccounts } from './seed_accounts.ts';
 import { seedOrderHistory } from './seed_order_history.ts';
 import { restoreSeedPhotos } from './seed_photos.ts';
+import { seedPromotions } from './seed_promotions.ts';
+import { seedReferrals } from './seed_referrals.ts';
 import { seedVenues } from './seed_venues.ts';
 
 export async function seedEmptyDatabase(context: DevContext): Promise<void> {
@@ -10,5 +12,7 @@ export async function seedEmptyDatabase(context: DevContext): Promise<void> {
   if ((await context.database.$count(users)) > 0) return;
   const accounts = await seedAccounts(context);
   const venues = await seedVenues(context, accounts);
+  await seedPromotions(context, accounts, venues);
+  await seedReferrals(context, accounts);
   await seedOrderHistory(context, accounts, venues);
 }

@@ -19,10 +19,16 @@ export function OrderReceipt({ order }: { order: Order }): ReactElement {
         <OrderLines lines={order.items} />
         {order.kitchenNote !== null && <AppText variant="secondary">{`“${order.kitchenNote}”`}</AppText>}
         <Divider />
-        <PriceBreakdown prices={order} mode={order.mode} paymentMethod={order.paymentMethod} />
+        <PriceBreakdown
+          prices={order}
+          mode={order.mode}
+          paymentMethod={order.paymentMethod}
+          amountDue={order.splitType ? null : order.total}
+        />
         <AppText variant="caption">
           {joinFacts(
-            PAYMENT_METHOD_NAMES[order.paymentMethod],
+            order.splitDueAt ? 'Split bill' : PAYMENT_METHOD_NAMES[order.paymentMethod],
+            order.promoCode,
             formatDayAndTime(order.createdAt, now, order.venue.timeZone),
           )}
         </AppText>

@@ -32,9 +32,11 @@ interface PriceBreakdownProps {
   prices: Pick<Quote, 'subtotal' | 'deliveryFee' | 'discount' | 'walletUsed' | 'total'>;
   mode: OrderMode;
   paymentMethod: PaymentMethod;
+  /** The part of the total that `walletUsed` and `paymentMethod` cover. Null when several people have paid. */
+  amountDue: number | null;
 }
 
-export function PriceBreakdown({ prices, mode, paymentMethod }: PriceBreakdownProps): ReactElement {
+export function PriceBreakdown({ prices, mode, paymentMethod, amountDue }: PriceBreakdownProps): ReactElement {
   const { subtotal, deliveryFee, discount, walletUsed, total } = prices;
   return (
     <Column gap="sm">
@@ -42,9 +44,10 @@ export function PriceBreakdown({ prices, mode, paymentMethod }: PriceBreakdownPr
       {discount > 0 && <AmountRow label="Discount" amount={-discount} />}
       {mode === 'delivery' && <AmountRow label="Delivery fee" amount={deliveryFee} />}
       <AmountRow label="Total" amount={total} isTotal />
-      {walletUsed > 0 && <AmountRow label="From wallet" amount={walletUsed} />}
-      {walletUsed > 0 && walletUsed < total && (
-        <AmountRow label={PAYMENT_METHOD_NAMES[paymentMethod]} amount={total - walletUsed} />
+      {amountDue !== null && amountDue < total && <AmountRow label="Your share" amount={amountDue} isTotal />}
+      {amountDue !== null && walletUsed > 0 && <AmountRow label="From wallet" amount={walletUsed} />}
+      {amountDue !== null && walletUsed > 0 && walletUsed < amountDue && (
+        <AmountRow label={PAYMENT_METHOD_NAMES[paymentMethod]} amount={amountDue - walletUsed} />
       )}
     </Column>
   );

@@ -8,21 +8,29 @@ import { ScrollContent } from '@/components/layout/scroll_content';
 import { Column, Row } from '@/components/layout/stacks';
 import { AppText } from '@/components/visuals/app_text';
 import { Logo } from '@/components/visuals/logo';
+import { ReferralCodeField, type ReferralValues } from '@/components/wallet/referral_code_field';
 import { SPACING } from '@/constants/layout';
 import { useUpdateAccountMutation } from '@/generated/api';
 import { useAppDispatch, useAppSelector } from '@/hooks/use_app_store';
 import { useFormSubmit } from '@/hooks/use_form_submit';
 import { deviceLocale } from '@/lib/format/device_locale';
+import { useCreateReferralMutation } from '@/repositories/wallet_repository';
 import { signOut } from '@/services/session_service';
 
 export function OnboardingScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const googleName = useAppSelector((state) => state.account.user?.name);
   const [updateAccount] = useUpdateAccountMutation();
-  const form = useForm<IdentityValues>({ defaultValues: { name: googleName ?? '', username: '', phone: '' } });
-  const submitForm = useFormSubmit(form, (values) =>
-    updateAccount({ body: { ...values, phoneRegion: deviceLocale.regionCode } }).unwrap(),
-  );
+  const [createReferral] = useCreateReferralMutation();
+  const invitation = useAppSelector((state) => state.invitation);
+  const form = useForm<IdentityValues & ReferralValues>({
+    defaultValues: { name: googleName ?? '', username: '', phone: '', referralCode: invitation.referralCode },
+  });
+  const submitForm = useFormSubmit(form, async ({ referralCode, ...identity }) => {
+    // Saving the account closes this screen, so the code is checked first.
+    if (referralCode.trim()) await createReferral({ body: { referralCode } }).unwrap();
+    await updateAccount({ body: { ...identity, phoneRegion: deviceLocale.regionCode } }).unwrap();
+  });
 
   return (
     <ScreenFrame>
@@ -40,7 +48,10 @@ export function OnboardingScreen(): ReactElement {
           </AppText>
         </Column>
         <FormProvider {...form}>
-          <IdentityFields onSubmit={submitForm} />
+          <Column gap="lg">
+            <IdentityFields onSubmit={submitForm} />
+            <ReferralCodeField label="Referral code (optional)" onSubmit={submitForm} />
+          </Column>
         </FormProvider>
       </ScrollContent>
     </ScreenFrame>

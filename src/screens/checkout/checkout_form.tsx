@@ -1,34 +1,41 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { CartLines } from '@/components/cart/cart_lines';
+import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { ScrollContent } from '@/components/layout/scroll_content';
 import { TwoPanes } from '@/components/layout/two_panes';
-import { SettingsRow } from '@/components/rows/settings_row';
+import { PaymentGroup } from '@/components/payments/payment_group';
+import { SettingsGroup } from '@/components/rows/settings_group';
 import { Notice } from '@/components/states/notice';
 import { useErrorFormatter } from '@/hooks/use_error_formatter';
 import { useLayout } from '@/hooks/use_layout';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
-import type { CartVenue } from '@/store/cart_slice';
 import { FulfilmentGroup } from './fulfilment_group';
 import { OrderNotes } from './order_notes';
-import { PaymentGroup } from './payment_group';
+import { PromoRow } from './promo_row';
 import { QuoteSummary } from './quote_summary';
-import { useCheckout } from './use_checkout';
+import { getAmountDue, useCheckout } from './use_checkout';
+import type { CheckoutSource } from './use_checkout_source';
 
-export function CheckoutForm({ cartVenue }: { cartVenue: CartVenue }): ReactElement {
+interface CheckoutFormProps {
+  source: CheckoutSource;
+  /** The settings row that decides who pays. */
+  splitRow: ReactElement;
+  /** The lines that are being ordered. */
+  children: ReactNode;
+}
+
+export function CheckoutForm({ source, splitRow, children }: CheckoutFormProps): ReactElement {
   const formatMoney = useMoneyFormatter();
   const formatError = useErrorFormatter();
   const { isDesktop } = useLayout();
-  const checkout = useCheckout(cartVenue.id);
+  const checkout = useCheckout(source);
   const { quote, refusal } = checkout;
 
   const action = (
     <>
       {refusal && <Notice tone="error" message={formatError(refusal)} />}
       <Button
-        label="Place order"
-        detail={quote && formatMoney(quote.total)}
+        label={source.contents.split ? 'Pay your share' : 'Place order'}
+        detail={quote && formatMoney(getAmountDue(quote))}
         isDisabled={refusal !== undefined}
         isBusy={checkout.isPlacing || checkout.isQuoting}
         onPress={checkout.submitOrder}
@@ -41,20 +48,22 @@ export function CheckoutForm({ cartVenue }: { cartVenue: CartVenue }): ReactElem
       <TwoPanes
         start={
           <>
-            <CartLines title={cartVenue.name}>
-              <SettingsRow
-                icon="add-circle-outline"
-                title="Add more items"
-                onPress={() => router.dismissTo(`/venues/${cartVenue.id}`)}
-              />
-            </CartLines>
-            <FulfilmentGroup venueId={cartVenue.id} />
-            <OrderNotes />
+            {children}
+            <FulfilmentGroup source={source} />
+            <OrderNotes source={source} />
           </>
         }
         end={
           <>
-            <PaymentGroup checkout={checkout} />
+            <PaymentGroup
+              choice={checkout}
+              walletAmount={source.details.walletAmount}
+              onWalletAmountChange={(walletAmount) => source.changeDetails({ walletAmount })}
+            />
+            <SettingsGroup>
+              <PromoRow quotation={checkout} />
+              {splitRow}
+            </SettingsGroup>
             <QuoteSummary checkout={checkout} />
             {isDesktop && action}
           </>

@@ -7,11 +7,10 @@ import { SettingsGroup } from '@/components/rows/settings_group';
 import { InfoRow, SettingsRow } from '@/components/rows/settings_row';
 import { useGetVenueQuery, type OrderMode } from '@/generated/api';
 import { useSelectedAddress } from '@/hooks/use_addresses';
-import { useAppDispatch, useAppSelector } from '@/hooks/use_app_store';
 import { useNow } from '@/hooks/use_now';
 import { formatDayAndTime } from '@/lib/format/date_format';
-import { cartDetailsChanged } from '@/store/cart_slice';
 import { ScheduleSheet } from './schedule_sheet';
+import type { CheckoutSource } from './use_checkout_source';
 
 const MODE_CHOICES: Choice<OrderMode>[] = [
   { value: 'delivery', label: 'Delivery', icon: 'bicycle' },
@@ -19,13 +18,11 @@ const MODE_CHOICES: Choice<OrderMode>[] = [
 ];
 
 /** How, where and when the order reaches the customer. */
-export function FulfilmentGroup({ venueId }: { venueId: string }): ReactElement {
-  const dispatch = useAppDispatch();
+export function FulfilmentGroup({ source }: { source: CheckoutSource }): ReactElement {
   const now = useNow();
   const address = useSelectedAddress();
-  const mode = useAppSelector((state) => state.cart.mode);
-  const scheduledFor = useAppSelector((state) => state.cart.scheduledFor);
-  const venue = useGetVenueQuery({ id: venueId }).currentData;
+  const { mode, scheduledFor } = source.details;
+  const venue = useGetVenueQuery({ id: source.contents.venueId }).currentData;
   const [openSheet, setOpenSheet] = useState<'address' | 'schedule' | null>(null);
 
   return (
@@ -34,7 +31,7 @@ export function FulfilmentGroup({ venueId }: { venueId: string }): ReactElement 
         label="Delivery or pickup"
         choices={MODE_CHOICES}
         value={mode}
-        onChange={(newMode) => dispatch(cartDetailsChanged({ mode: newMode }))}
+        onChange={(newMode) => source.changeDetails({ mode: newMode })}
       />
       <SettingsGroup>
         {mode === 'delivery' ? (
@@ -55,7 +52,9 @@ export function FulfilmentGroup({ venueId }: { venueId: string }): ReactElement 
         />
       </SettingsGroup>
       {openSheet === 'address' && <AddressSheet onClose={() => setOpenSheet(null)} />}
-      {openSheet === 'schedule' && venue && <ScheduleSheet venue={venue} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'schedule' && venue && (
+        <ScheduleSheet venue={venue} source={source} onClose={() => setOpenSheet(null)} />
+      )}
     </Column>
   );
 }

@@ -4,15 +4,13 @@ import { TextField } from '@/components/forms/text_field';
 import { Sheet } from '@/components/overlays/sheet';
 import { SettingsGroup } from '@/components/rows/settings_group';
 import { SettingsRow } from '@/components/rows/settings_row';
-import { useAppDispatch, useAppSelector } from '@/hooks/use_app_store';
-import { cartDetailsChanged } from '@/store/cart_slice';
 import { joinFacts } from '@/utils/text';
+import type { CheckoutSource } from './use_checkout_source';
 
 const MAX_NOTE_LENGTH = 500;
 
-export function OrderNotes(): ReactElement {
-  const dispatch = useAppDispatch();
-  const { mode, kitchenNote, courierNote } = useAppSelector((state) => state.cart);
+export function OrderNotes({ source }: { source: CheckoutSource }): ReactElement {
+  const { mode, kitchenNote, courierNote } = source.details;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isDelivery = mode === 'delivery';
 
@@ -38,7 +36,7 @@ export function OrderNotes(): ReactElement {
             multiline
             maxLength={MAX_NOTE_LENGTH}
             value={kitchenNote}
-            onChangeText={(text) => dispatch(cartDetailsChanged({ kitchenNote: text }))}
+            onChangeText={(text) => source.changeDetails({ kitchenNote: text })}
           />
           {isDelivery && (
             <TextField
@@ -47,7 +45,7 @@ export function OrderNotes(): ReactElement {
               multiline
               maxLength={MAX_NOTE_LENGTH}
               value={courierNote}
-              onChangeText={(text) => dispatch(cartDetailsChanged({ courierNote: text }))}
+              onChangeText={(text) => source.changeDetails({ courierNote: text })}
             />
           )}
         </Sheet>

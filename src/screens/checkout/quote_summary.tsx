@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/layout/card';
-import { AmountRow, PriceBreakdown } from '@/components/orders/price_breakdown';
+import { PriceBreakdown } from '@/components/orders/price_breakdown';
 import { Notice } from '@/components/states/notice';
-import { useAppSelector } from '@/hooks/use_app_store';
+import { Skeleton, SkeletonBlock } from '@/components/states/skeleton';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
-import { selectCartSubtotal } from '@/store/cart_slice';
-import type { Checkout } from './use_checkout';
+import { getAmountDue, type Checkout } from './use_checkout';
 
-export function QuoteSummary({ checkout: { quote, paymentMethod } }: { checkout: Checkout }): ReactElement {
+export function QuoteSummary({ checkout }: { checkout: Checkout }): ReactElement | null {
   const formatMoney = useMoneyFormatter();
-  const mode = useAppSelector((state) => state.cart.mode);
-  const cartSubtotal = useAppSelector(selectCartSubtotal);
+  const { quote, cart, paymentMethod, isQuoting } = checkout;
+  if (!quote)
+    return isQuoting ? (
+      <Skeleton>
+        <SkeletonBlock height={120} radius="card" />
+      </Skeleton>
+    ) : null;
   return (
     <Card>
-      {quote ? (
-        <PriceBreakdown prices={quote} mode={mode} paymentMethod={paymentMethod} />
-      ) : (
-        <AmountRow label="Subtotal" amount={cartSubtotal} />
-      )}
-      {quote && quote.cashbackAmount > 0 && (
+      <PriceBreakdown prices={quote} mode={cart.mode} paymentMethod={paymentMethod} amountDue={getAmountDue(quote)} />
+      {quote.cashbackAmount > 0 && (
         <Notice tone="success" icon="sparkles" message={`You'll earn ${formatMoney(quote.cashbackAmount)} cashback`} />
       )}
     </Card>

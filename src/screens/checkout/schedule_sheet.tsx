@@ -12,17 +12,21 @@ import { Notice } from '@/components/states/notice';
 import { QueryView } from '@/components/states/query_view';
 import { RowsSkeleton } from '@/components/states/skeleton';
 import { useListOrderSlotsQuery, type Venue } from '@/generated/api';
-import { useAppDispatch, useAppSelector } from '@/hooks/use_app_store';
 import { useNow } from '@/hooks/use_now';
 import { formatTime, formatTimeOfDay, toCalendarDate } from '@/lib/format/date_format';
-import { cartDetailsChanged } from '@/store/cart_slice';
 import { parseTimeOfDay } from '@/utils/time_of_day';
+import type { CheckoutSource } from './use_checkout_source';
 
-export function ScheduleSheet({ venue, onClose }: { venue: Venue; onClose: () => void }): ReactElement {
+interface ScheduleSheetProps {
+  venue: Venue;
+  source: CheckoutSource;
+  onClose: () => void;
+}
+
+export function ScheduleSheet({ venue, source, onClose }: ScheduleSheetProps): ReactElement {
   const { timeZone } = venue;
-  const dispatch = useAppDispatch();
   const today = toCalendarDate(useNow(), timeZone);
-  const scheduledFor = useAppSelector((state) => state.cart.scheduledFor);
+  const { scheduledFor } = source.details;
   const slotQuery = useListOrderSlotsQuery({ id: venue.id });
   const [chosenDate, setChosenDate] = useState(scheduledFor && toCalendarDate(scheduledFor, timeZone));
   const [typedTime, setTypedTime] = useState('');
@@ -39,7 +43,7 @@ export function ScheduleSheet({ venue, onClose }: { venue: Venue; onClose: () =>
   const exactTime = parseTimeOfDay(typedTime);
 
   function chooseTime(instant: string | null): void {
-    dispatch(cartDetailsChanged({ scheduledFor: instant }));
+    source.changeDetails({ scheduledFor: instant });
     onClose();
   }
 

@@ -1,72 +1,61 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useQuoteOrderQuery, type PaymentMethod, type Quote, type QuoteOrderApiArg } from '@/generated/api';
+import type { Quote } from '@/generated/api';
 import { useAccount } from '@/hooks/use_account';
-import { useSelectedAddress } from '@/hooks/use_addresses';
-import { useAppDispatch, useAppSelector } from '@/hooks/use_app_store';
+import { useAppDispatch } from '@/hooks/use_app_store';
 import { useFeedback } from '@/hooks/use_feedback';
+import { usePaymentMethod, type PaymentMethodChoice } from '@/hooks/use_payment_method';
 import { playHaptic } from '@/lib/device/haptics';
-import { isTransientError, toAppError, type AppError } from '@/lib/errors/app_error';
-import { placeOrder } from '@/services/checkout_service';
+import type { AppError } from '@/lib/errors/app_error';
+import { placeOrder, requestApproval } from '@/services/checkout_service';
+import type { CheckoutSource } from './use_checkout_source';
+import { useQuote, type Quotation } from './use_quote';
 
-export interface Checkout {
-  paymentMethod: PaymentMethod;
-  walletAmount: number;
-  setWalletAmount: (walletAmount: number) => void;
-  /** The latest prices. While `isQuoting`, they are those of the cart before its last change. */
-  quote: Quote | undefined;
-  isQuoting: boolean;
-  /** Why the cart cannot be ordered as it is. */
-  refusal: AppError | undefined;
+export interface Checkout extends Quotation, PaymentMethodChoice {
   isPlacing: boolean;
   submitOrder: () => Promise<void>;
 }
 
-const SHORT_WALLET_REFUSAL: AppError = { code: 'insufficient_balance', detail: 'walletBalance is below the total' };
+const SHORT_WALLET_REFUSAL: AppError = {
+  code: 'insufficient_balance',
+  detail: 'walletBalance is below the amount due',
+};
 
-function findRefusal(
-  quoteError: unknown,
-  quote: Quote | undefined,
-  paymentMethod: PaymentMethod,
-): AppError | undefined {
-  if (quoteError && !isTransientError(toAppError(quoteError))) return toAppError(quoteError);
-  return quote && paymentMethod === 'wallet' && quote.walletUsed < quote.total ? SHORT_WALLET_REFUSAL : undefined;
+/** What the user pays: the total, or their share of it. */
+export function getAmountDue({ shares, total }: Quote): number {
+  return shares?.[0]?.amount ?? total;
 }
 
-export function useCheckout(venueId: string): Checkout {
+export function useCheckout(source: CheckoutSource): Checkout {
   const dispatch = useAppDispatch();
   const { showError } = useFeedback();
   const { walletBalance } = useAccount();
-  const address = useSelectedAddress();
-  const { lines, mode, scheduledFor, kitchenNote, courierNote } = useAppSelector((state) => state.cart);
-  const paymentMethod = useAppSelector((state) => state.checkout.paymentMethod);
-  const [walletAmount, setWalletAmount] = useState(0);
+  const choice = usePaymentMethod(source.contents.split !== undefined);
   const [isPlacing, setIsPlacing] = useState(false);
 
-  const cart: QuoteOrderApiArg['body'] = {
-    venueId,
-    mode,
-    items: lines.map(({ itemId, qty, optionIds }) => ({ itemId, qty, optionIds })),
-    addressId: address?.id,
-    scheduledFor: scheduledFor ?? undefined,
-    walletAmount: paymentMethod === 'wallet' ? walletBalance : Math.min(walletAmount, walletBalance),
-  };
-  const quoteQuery = useQuoteOrderQuery({ body: cart });
-  const { currentData: currentQuote, error: quoteError } = quoteQuery;
+  const { paymentMethod } = choice;
+  const { walletAmount, kitchenNote, courierNote } = source.details;
+  const quotation = useQuote(
+    source,
+    paymentMethod === 'wallet' ? walletBalance : Math.min(walletAmount, walletBalance),
+  );
+  const { cart, quote, isCurrent } = quotation;
+  const isWalletShort = quote && isCurrent && paymentMethod === 'wallet' && quote.walletUsed < getAmountDue(quote);
 
   async function submitOrder(): Promise<void> {
     // Nothing is ordered at a total that the user has not seen.
-    if (!currentQuote) {
-      await quoteQuery.refetch().unwrap().catch(showError);
+    if (!quote || !isCurrent) {
+      await quotation.requestQuoteAgain().catch(showError);
       return;
     }
     setIsPlacing(true);
     try {
-      const order = await dispatch(
-        placeOrder({ ...cart, kitchenNote, courierNote, paymentMethod, expectedTotal: currentQuote.total }),
+      const { order, payment } = await dispatch(
+        placeOrder(source.path, { ...cart, kitchenNote, courierNote, paymentMethod, expectedTotal: quote.total }),
       );
-      playHaptic('success');
-      router.replace(`/orders/${order.id}`);
+      if (order) playHaptic('success');
+      router.replace(order ? `/orders/${order.id}` : `/payments/${payment.id}`);
+      await dispatch(requestApproval(payment));
     } catch (error) {
       showError(error);
       setIsPlacing(false);
@@ -74,12 +63,10 @@ export function useCheckout(venueId: string): Checkout {
   }
 
   return {
-    paymentMethod,
-    walletAmount,
-    setWalletAmount,
-    quote: quoteError ? currentQuote : quoteQuery.data,
-    isQuoting: quoteQuery.isFetching && !currentQuote,
-    refusal: findRefusal(quoteError, currentQuote, paymentMethod),
+    ...quotation,
+    ...choice,
+    // Placing the order spends the wallet and the promotion, so a quote at that moment can be refused.
+    refusal: isPlacing ? undefined : (quotation.refusal ?? (isWalletShort ? SHORT_WALLET_REFUSAL : undefined)),
     isPlacing,
     submitOrder,
   };

@@ -14,6 +14,7 @@ import type { VenueType } from '@/generated/api';
 import { useLayout } from '@/hooks/use_layout';
 import type { Position } from '@/lib/device/location';
 import { CuisineRail } from './cuisine_rail';
+import { PromotionRail } from './promotion_rail';
 import { ReorderRail } from './reorder_rail';
 
 const DEFAULT_FILTER: VenueFilter = { sort: 'distance', isOpenOnly: true, isFavoriteOnly: false };
@@ -87,6 +88,7 @@ export const HomeFeed = memo(function HomeFeed(position: Position): ReactElement
         selectedCuisine={cuisine}
         onSelect={(newCuisine) => setCategory({ type, cuisine: newCuisine })}
       />
+      {!cuisine && <PromotionRail />}
       {!cuisine && <ReorderRail type={type} />}
       <Section
         title={`${cuisine ?? (type === 'grocery' ? 'Shops' : 'Restaurants')} near you`}

@@ -4,10 +4,12 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from '@/components/layout/stacks';
 import { Sidebar } from '@/components/shell/sidebar';
+import { RewardCelebration } from '@/components/wallet/reward_celebration';
 import { useGetAccountQuery, useGetConfigQuery, useListAddressesQuery } from '@/generated/api';
 import { useAppSelector } from '@/hooks/use_app_store';
 import { useLayout } from '@/hooks/use_layout';
 import { useTheme } from '@/hooks/use_theme';
+import { PaymentResumer } from './payment_resumer';
 import { CallOverlay } from '@/screens/call/call_overlay';
 import { PushHandler } from './push_handler';
 
@@ -30,10 +32,12 @@ export function SignedInLayout(): ReactElement | null {
   return (
     <Portal.Host>
       <AccountSync />
+      <PaymentResumer />
       <Row gap="none" align="stretch" isFlexible style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
         {isTablet && <Sidebar />}
         <Column role="main" isFlexible>
           <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+          <RewardCelebration />
         </Column>
       </Row>
       <PushHandler />

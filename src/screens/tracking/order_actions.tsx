@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/controls/button';
 import { useCancelOrderMutation, type Order } from '@/generated/api';
+import { useAccount } from '@/hooks/use_account';
 import { useCartActions } from '@/hooks/use_cart_actions';
 import { useFeedback } from '@/hooks/use_feedback';
 
 export function OrderActions({ order }: { order: Order }): ReactElement | null {
   const { requestConfirmation, showError } = useFeedback();
-  const { repeatOrder } = useCartActions();
+  const { repeatOrder, restoreSplit } = useCartActions();
+  const isOrganiser = order.userId === useAccount().id;
   const [cancelOrder, { isLoading: isCancelling }] = useCancelOrderMutation();
 
   async function cancelWithConsent(): Promise<void> {
@@ -22,5 +24,8 @@ export function OrderActions({ order }: { order: Order }): ReactElement | null {
 
   if (order.nextStatuses.includes('cancelled'))
     return <Button label="Cancel order" variant="danger" isBusy={isCancelling} onPress={cancelWithConsent} />;
+  const isFailedSplit = order.status === 'cancelled' && order.shares?.some(({ status }) => status !== 'paid');
+  if (isFailedSplit && isOrganiser)
+    return <Button label="Restore cart" icon="bag-handle" onPress={() => restoreSplit(order)} />;
   return order.etaAt === null ? <Button label="Reorder" icon="repeat" onPress={() => repeatOrder(order)} /> : null;
 }

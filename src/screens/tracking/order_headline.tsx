@@ -1,13 +1,25 @@
 import type { ReactElement } from 'react';
 import { Column } from '@/components/layout/stacks';
 import { APPEARANCE_BY_STATUS, formatEta, isOrderCompleted } from '@/components/orders/order_labels';
+import { Countdown } from '@/components/payments/countdown';
 import { Notice } from '@/components/states/notice';
 import { AppText } from '@/components/visuals/app_text';
 import type { OrderDetail } from '@/generated/api';
+import { useAccount } from '@/hooks/use_account';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
 import { useNow } from '@/hooks/use_now';
+import { getFirstName } from '@/utils/text';
+import { RefundNotice } from './refund_notice';
 
-function describeStatus({ status, mode, venue, scheduledFor, courierName, shortCode, timeline }: OrderDetail): string {
+function describeCancellation({ shares = [] }: OrderDetail): string {
+  const declinedShare = shares.find(({ status }) => status === 'declined');
+  if (declinedShare) return `${getFirstName(declinedShare.user.name)} declined a share, so the order wasn't sent.`;
+  if (shares.some(({ status }) => status === 'expired')) return "Not everyone paid in time, so the order wasn't sent.";
+  return 'This order was cancelled.';
+}
+
+function describeStatus(order: OrderDetail): string {
+  const { status, mode, venue, scheduledFor, courierName, shortCode, timeline } = order;
   const reason = timeline.at(-1)?.reason;
   switch (status) {
     case 'awaiting_split':
@@ -29,7 +41,7 @@ function describeStatus({ status, mode, venue, scheduledFor, courierName, shortC
     case 'picked_up':
       return 'Tuck in and enjoy!';
     case 'cancelled':
-      return reason ?? 'This order was cancelled.';
+      return reason ?? describeCancellation(order);
     case 'rejected':
       return reason ? `${venue.name} couldn't take this order: ${reason}` : `${venue.name} didn't answer in time.`;
   }
@@ -38,18 +50,26 @@ function describeStatus({ status, mode, venue, scheduledFor, courierName, shortC
 export function OrderHeadline({ order }: { order: OrderDetail }): ReactElement {
   const formatMoney = useMoneyFormatter();
   const eta = formatEta(order, useNow());
+  const isOwnOrder = order.userId === useAccount().id;
+  const splitDueAt = order.status === 'awaiting_split' ? order.splitDueAt : null;
   return (
-    <Column gap="md" aria-live="polite">
+    <Column gap="md" aria-live={splitDueAt ? 'off' : 'polite'}>
       <Column gap="xs">
-        <AppText variant="amount" role="heading" aria-level={2}>
-          {eta ?? APPEARANCE_BY_STATUS[order.status].label}
+        <AppText variant="amount" role="heading" aria-level={2} isTabular={splitDueAt !== null}>
+          {splitDueAt ? (
+            <>
+              <Countdown deadline={splitDueAt} /> to pay
+            </>
+          ) : (
+            (eta ?? APPEARANCE_BY_STATUS[order.status].label)
+          )}
         </AppText>
         <AppText color="secondaryText">{describeStatus(order)}</AppText>
       </Column>
-      {eta !== null && order.cashDue > 0 && (
+      {isOwnOrder && eta !== null && order.cashDue > 0 && (
         <Notice tone="neutral" icon="cash-outline" message={`Have ${formatMoney(order.cashDue)} ready in cash`} />
       )}
-      {isOrderCompleted(order) && order.cashbackAmount > 0 && (
+      {isOwnOrder && isOrderCompleted(order) && order.cashbackAmount > 0 && (
         <Notice
           tone="success"
           icon="sparkles"
@@ -57,12 +77,7 @@ export function OrderHeadline({ order }: { order: OrderDetail }): ReactElement {
         />
       )}
       {order.refunds.map((refund) => (
-        <Notice
-          key={refund.id}
-          tone="success"
-          icon="arrow-undo"
-          message={`${formatMoney(refund.amount)} refunded to your wallet`}
-        />
+        <RefundNotice key={refund.id} refund={refund} />
       ))}
     </Column>
   );

@@ -5,18 +5,12 @@ import { AppText } from '@/components/visuals/app_text';
 import { GradientView } from '@/components/visuals/gradient_view';
 import { Illustration } from '@/components/visuals/illustration';
 import { LEVEL_NAMES } from '@/components/visuals/level_badge';
-import type { IllustrationName } from '@/constants/illustrations';
+import { ILLUSTRATION_BY_LEVEL } from '@/components/wallet/level_illustrations';
 import { RADII, SPACING } from '@/constants/layout';
-import type { Level, Wallet } from '@/generated/api';
+import type { Wallet } from '@/generated/api';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
 import { createThemedStyles } from '@/hooks/use_theme';
 import { formatCount, joinFacts } from '@/utils/text';
-
-const ILLUSTRATION_BY_LEVEL: Record<Level, IllustrationName> = {
-  silver: 'silverMedal',
-  gold: 'goldMedal',
-  platinum: 'gemStone',
-};
 
 function describeProgress({ completedOrders, nextLevel }: Wallet): string {
   if (!nextLevel) return `${formatCount(completedOrders, 'order')} so far. You're at the top level.`;

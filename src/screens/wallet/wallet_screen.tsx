@@ -7,11 +7,14 @@ import { PagedList } from '@/components/lists/paged_list';
 import { EmptyState } from '@/components/states/empty_state';
 import { QueryView } from '@/components/states/query_view';
 import { RowsSkeleton, ScreenSkeleton } from '@/components/states/skeleton';
+import { InvitationCard } from '@/components/wallet/invitation_card';
 import { useGetWalletQuery } from '@/generated/api';
 import { useLayout } from '@/hooks/use_layout';
 import { useNow } from '@/hooks/use_now';
 import { useWalletTransactionPagesInfiniteQuery } from '@/repositories/wallet_repository';
 import { BalanceCard } from './balance_card';
+import { NextLevelCard } from './next_level_card';
+import { ReferralCodeEntry } from './referral_code_entry';
 import { TransactionRow } from './transaction_row';
 
 export function WalletScreen(): ReactElement {
@@ -28,6 +31,9 @@ export function WalletScreen(): ReactElement {
             header={
               <Column gap="xl">
                 <BalanceCard wallet={wallet} />
+                {wallet.nextLevel && <NextLevelCard nextLevel={wallet.nextLevel} />}
+                <InvitationCard />
+                <ReferralCodeEntry wallet={wallet} />
                 <Section title="Activity" />
               </Column>
             }

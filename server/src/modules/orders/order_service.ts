@@ -8,7 +8,7 @@ import { getNewestFirstBounds, toPage, type Page } from '../../http/pagination.t
 import { listRefunds } from '../payments/refund_service.ts';
 import { getStaffedVenue } from '../venues/venue_access.ts';
 import { venues } from '../venues/venue_tables.ts';
-import { toOrder } from './order_access.ts';
+import { getOrderRoles, toOrder } from './order_access.ts';
 import { getOrderRecord, listOrderRecords, lockOrderRecord } from './order_queries.ts';
 import type { Order, OrderDetail, OrderListQuery } from './order_schemas.ts';
 import { orders, orderStatusChanges } from './order_tables.ts';
@@ -23,13 +23,15 @@ const prepareTimelineQuery = definePreparedQuery((database) =>
 );
 
 export async function getOrderDetail(context: AppContext, actor: Actor, orderId: string): Promise<OrderDetail> {
-  const order = toOrder(context, actor, await getOrderRecord(context, orderId));
+  const record = await getOrderRecord(context, orderId);
+  const order = toOrder(context, actor, record);
+  const isAgent = getOrderRoles(actor, record, context.clock.getNow()).includes('agent');
   const timeline = await prepareTimelineQuery(context.database).execute({ orderId });
   const refunds = await listRefunds(context, orderId);
   return {
     ...order,
     timeline,
-    refunds: refunds.filter(({ userId }) => userId === actor.id || actor.roles.includes('agent')),
+    refunds: refunds.filter(({ userId }) => userId === actor.id || isAgent),
   };
 }
 

@@ -2,8 +2,8 @@ import { idParamsSchema } from '../../http/common_schemas.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idempotencyHeadersSchema, toIdempotentRequest } from '../idempotency/idempotency_service.ts';
-import { walletAdjustmentSchema, walletSchema, walletTransactionSchema } from './wallet_schemas.ts';
-import { adjustWallet, getWallet, listWalletTransactions } from './wallet_service.ts';
+import { rewardSchema, walletAdjustmentSchema, walletSchema, walletTransactionSchema } from './wallet_schemas.ts';
+import { adjustWallet, getLatestReward, getWallet, listWalletTransactions } from './wallet_service.ts';
 
 export const walletRoutes = [
   defineRoute({
@@ -14,6 +14,15 @@ export const walletRoutes = [
     access: 'user',
     result: walletSchema,
     handler: ({ context, caller }) => getWallet(context, caller.id),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/wallet/latest-reward',
+    operationId: 'getLatestReward',
+    summary: "Get the cashback of the caller's last completed order, and their level since",
+    access: 'user',
+    result: rewardSchema,
+    handler: ({ context, caller }) => getLatestReward(context, caller.id),
   }),
   defineRoute({
     method: 'get',

@@ -16,6 +16,12 @@ export const walletSchema = levelTermsSchema
   .meta({ id: 'Wallet' });
 export type Wallet = z.infer<typeof walletSchema>;
 
+export const rewardSchema = walletSchema
+  .pick({ level: true, cashbackPct: true, completedOrders: true })
+  .extend({ cashbackAmount: z.int() })
+  .meta({ id: 'Reward' });
+export type Reward = z.infer<typeof rewardSchema>;
+
 export const walletTransactionSchema = z
   .object({
     id: z.string(),

@@ -1,14 +1,16 @@
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
 import { definePreparedQuery, getOnlyRow } from '../../db/query_helpers.ts';
 import { ApiError } from '../../http/api_error.ts';
 import { getNewestFirstBounds, toPage, type Page, type PageQuery } from '../../http/pagination.ts';
 import { createResourceOnce, type IdempotentRequest } from '../idempotency/idempotency_service.ts';
 import { getNextLevel, LEVEL_TERMS } from '../loyalty/loyalty_rules.ts';
+import { orders } from '../orders/order_tables.ts';
+import { COMPLETED_STATUSES } from '../orders/order_transitions.ts';
 import { canEnterReferralCode } from '../referrals/referral_service.ts';
 import { getUserRow, lockUser } from '../users/user_queries.ts';
 import { postWalletTransaction } from './wallet_ledger.ts';
-import type { Wallet, WalletAdjustment, WalletTransaction } from './wallet_schemas.ts';
+import type { Reward, Wallet, WalletAdjustment, WalletTransaction } from './wallet_schemas.ts';
 import { walletTransactions } from './wallet_tables.ts';
 
 const prepareTransactionListQuery = definePreparedQuery((database) =>
@@ -39,6 +41,17 @@ export async function getWallet(context: AppContext, userId: string): Promise<Wa
     canEnterReferralCode: canEnterReferralCode(user),
     nextLevel: nextLevel ? { level: nextLevel, ...LEVEL_TERMS[nextLevel] } : null,
   };
+}
+
+export async function getLatestReward(context: AppContext, userId: string): Promise<Reward> {
+  const wallet = await getWallet(context, userId);
+  const [order] = await context.database
+    .select({ cashbackAmount: orders.cashbackAmount })
+    .from(orders)
+    .where(and(eq(orders.userId, userId), inArray(orders.status, COMPLETED_STATUSES)))
+    .orderBy(desc(orders.statusChangedAt))
+    .limit(1);
+  return { ...wallet, cashbackAmount: order?.cashbackAmount ?? 0 };
 }
 
 export async function listWalletTransactions(

@@ -1,0 +1,1 @@
+export { SplitBillScreen as default } from '@/screens/checkout/split_bill_screen';

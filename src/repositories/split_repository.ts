@@ -1,0 +1,5 @@
+import { api } from '@/generated/api';
+
+export const { useDeclineShareMutation } = api.enhanceEndpoints({
+  endpoints: { declineShare: { invalidatesTags: ['orders'] } },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/controls/button';
+import { Column, Row } from '@/components/layout/stacks';
+import { PayShareButton } from '@/components/splits/pay_share_button';
+import type { Order, SplitShare } from '@/generated/api';
+import { useFeedback } from '@/hooks/use_feedback';
+import { useDeclineShareMutation } from '@/repositories/split_repository';
+
+export function ShareActions({ order, share }: { order: Order; share: SplitShare }): ReactElement {
+  const { requestConfirmation, showError } = useFeedback();
+  const [declineShare, { isLoading: isDeclining }] = useDeclineShareMutation();
+
+  async function declineWithConsent(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Decline your share?',
+      message: 'This cancels the order for everyone, and refunds those who have paid.',
+      confirmLabel: 'Yes, decline',
+      isDestructive: true,
+    });
+    if (isConfirmed) await declineShare({ id: order.id }).unwrap().catch(showError);
+  }
+
+  return (
+    <Row>
+      <Button label="Decline" variant="neutral" isBusy={isDeclining} onPress={declineWithConsent} />
+      <Column isFlexible>
+        <PayShareButton order={order} share={share} />
+      </Column>
+    </Row>
+  );
+}

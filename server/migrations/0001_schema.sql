@@ -120,6 +120,17 @@ CREATE TABLE "menu_items" (
 	"search_text" text GENERATED ALWAYS AS (to_search_text(array["menu_items"."name"])) STORED
 );
 --> statement-breakpoint
+CREATE TABLE "audit_records" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"agent_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"order_id" uuid,
+	"amount" bigint,
+	"reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "map_positions" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"lat" double precision NOT NULL,
@@ -491,6 +502,9 @@ ALTER TABLE "friendships" ADD CONSTRAINT "friendships_user_b_users_id_fk" FOREIG
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_records" ADD CONSTRAINT "audit_records_agent_id_users_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_records" ADD CONSTRAINT "audit_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_records" ADD CONSTRAINT "audit_records_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "map_positions" ADD CONSTRAINT "map_positions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -553,6 +567,8 @@ CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--
 CREATE INDEX "media_expires_at_index" ON "media" USING btree ("expires_at") WHERE "media"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "menu_items_venue_id_sort_index_index" ON "menu_items" USING btree ("venue_id","sort_index");--> statement-breakpoint
 CREATE INDEX "menu_items_search_index" ON "menu_items" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "audit_records_user_id_id_index" ON "audit_records" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "audit_records_order_id_index" ON "audit_records" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "map_positions_earth_point_index" ON "map_positions" USING gist ("earth_point");--> statement-breakpoint
 CREATE INDEX "map_positions_expires_at_index" ON "map_positions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "devices_session_id_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
@@ -561,6 +577,7 @@ CREATE UNIQUE INDEX "notifications_user_id_deduplication_key_index" ON "notifica
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not "notifications"."is_read";--> statement-breakpoint
 CREATE INDEX "push_tickets_check_due_at_index" ON "push_tickets" USING btree ("check_due_at");--> statement-breakpoint
 CREATE INDEX "order_status_changes_order_id_index" ON "order_status_changes" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "orders_short_code_index" ON "orders" USING btree ("short_code");--> statement-breakpoint
 CREATE INDEX "orders_user_id_id_index" ON "orders" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "orders_venue_id_status_index" ON "orders" USING btree ("venue_id","status");--> statement-breakpoint
 CREATE INDEX "orders_courier_id_status_index" ON "orders" USING btree ("courier_id","status");--> statement-breakpoint

@@ -11,6 +11,7 @@ import { friendModule } from './modules/friends/friend_module.ts';
 import { createMediaModule } from './modules/media/media_module.ts';
 import { menuFileModule } from './modules/menu_files/menu_file_module.ts';
 import { menuModule } from './modules/menus/menu_module.ts';
+import { moderationModule } from './modules/moderation/moderation_module.ts';
 import { nearbyModule } from './modules/nearby/nearby_module.ts';
 import { notificationModule } from './modules/notifications/notification_module.ts';
 import { orderModule } from './modules/orders/order_module.ts';
@@ -42,6 +43,7 @@ const domainModules: FeatureModule[] = [
   menuFileModule,
   menuModule,
   messageModule,
+  moderationModule,
   nearbyModule,
   notificationModule,
   orderModule,

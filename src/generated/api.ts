@@ -14,13 +14,14 @@ export const addTagTypes = [
   "friends",
   "menus",
   "messages",
+  "moderation",
+  "reports",
   "nearby",
   "notifications",
   "posts",
   "promotions",
   "referrals",
   "refunds",
-  "reports",
   "rooms",
   "splits",
   "staff",
@@ -735,6 +736,118 @@ const injectedRtkApi = api
           invalidatesTags: ["messages"],
         },
       ),
+      searchAccounts: build.query<
+        SearchAccountsApiResponse,
+        SearchAccountsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      getAccountDetail: build.query<
+        GetAccountDetailApiResponse,
+        GetAccountDetailApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounts/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["moderation"],
+      }),
+      suspendAccount: build.mutation<
+        SuspendAccountApiResponse,
+        SuspendAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounts/${encodeURIComponent(String(queryArg.id))}/suspend`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      reinstateAccount: build.mutation<
+        ReinstateAccountApiResponse,
+        ReinstateAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounts/${encodeURIComponent(String(queryArg.id))}/reinstate`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      searchOrders: build.query<SearchOrdersApiResponse, SearchOrdersApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/search`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+            userId: queryArg.userId,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      listAuditRecords: build.query<
+        ListAuditRecordsApiResponse,
+        ListAuditRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/audit-records`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            userId: queryArg.userId,
+            orderId: queryArg.orderId,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      countAgentQueues: build.query<
+        CountAgentQueuesApiResponse,
+        CountAgentQueuesApiArg
+      >({
+        query: () => ({ url: `/agent/queues` }),
+        providesTags: ["moderation"],
+      }),
+      listOpenReports: build.query<
+        ListOpenReportsApiResponse,
+        ListOpenReportsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["reports"],
+        },
+      ),
+      decideReport: build.mutation<DecideReportApiResponse, DecideReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports/${encodeURIComponent(String(queryArg.id))}/status`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["moderation"],
+        },
+      ),
       updateLocation: build.mutation<
         UpdateLocationApiResponse,
         UpdateLocationApiArg
@@ -1044,16 +1157,6 @@ const injectedRtkApi = api
             method: "POST",
           }),
           invalidatesTags: ["refunds"],
-        },
-      ),
-      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/reports`,
-            method: "POST",
-            body: queryArg.body,
-          }),
-          invalidatesTags: ["reports"],
         },
       ),
       listRooms: build.query<ListRoomsApiResponse, ListRoomsApiArg>({
@@ -1964,6 +2067,81 @@ export type MarkRoomReadApiArg = {
     sequence: number;
   };
 };
+export type SearchAccountsApiResponse = /** status 200 Success */ {
+  items: AccountSummary[];
+  nextCursor: string | null;
+};
+export type SearchAccountsApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** A name or username; for an agent also a phone number */
+  query?: string;
+};
+export type GetAccountDetailApiResponse =
+  /** status 200 Success */ AccountDetail;
+export type GetAccountDetailApiArg = {
+  id: string;
+};
+export type SuspendAccountApiResponse = unknown;
+export type SuspendAccountApiArg = {
+  id: string;
+  body: {
+    reason: string;
+  };
+};
+export type ReinstateAccountApiResponse = unknown;
+export type ReinstateAccountApiArg = {
+  id: string;
+  body: {
+    reason: string;
+  };
+};
+export type SearchOrdersApiResponse = /** status 200 Success */ {
+  items: OrderMatch[];
+  nextCursor: string | null;
+};
+export type SearchOrdersApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** An order's short code or id, or its customer's name, username or phone number */
+  query?: string;
+  userId?: string;
+};
+export type ListAuditRecordsApiResponse = /** status 200 Success */ {
+  items: AuditRecord[];
+  nextCursor: string | null;
+};
+export type ListAuditRecordsApiArg = {
+  cursor?: string;
+  limit?: number;
+  userId?: string;
+  orderId?: string;
+};
+export type CountAgentQueuesApiResponse = /** status 200 Success */ QueueCounts;
+export type CountAgentQueuesApiArg = void;
+export type ListOpenReportsApiResponse = /** status 200 Success */ {
+  items: OpenReport[];
+  nextCursor: string | null;
+};
+export type ListOpenReportsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateReportApiResponse = unknown;
+export type CreateReportApiArg = {
+  body: {
+    targetType: ReportTargetType;
+    targetId: string;
+    reason: string;
+  };
+};
+export type DecideReportApiResponse = unknown;
+export type DecideReportApiArg = {
+  id: string;
+  body: {
+    status: ReportDecision;
+  };
+};
 export type UpdateLocationApiResponse = unknown;
 export type UpdateLocationApiArg = {
   body: {
@@ -2211,14 +2389,6 @@ export type ListFailingRefundsApiArg = {
 export type SettleRefundApiResponse = unknown;
 export type SettleRefundApiArg = {
   id: string;
-};
-export type CreateReportApiResponse = unknown;
-export type CreateReportApiArg = {
-  body: {
-    targetType: ReportTargetType;
-    targetId: string;
-    reason: string;
-  };
 };
 export type ListRoomsApiResponse = /** status 200 Success */ {
   items: Room[];
@@ -2753,6 +2923,10 @@ export type ServerEvent =
       data: {
         roomId: string;
       };
+    }
+  | {
+      type: "moderation.changed";
+      data: {};
     }
   | {
       type: "notification";
@@ -3453,6 +3627,72 @@ export type SharedCard = {
   type: "venue" | "dish" | "story";
   id: string;
 };
+export type AccountSummary = {
+  id: string;
+  name: string;
+  username: string;
+  avatarUrl: string | null;
+  roles: Role[];
+  isSuspended: boolean;
+};
+export type AccountDetail = {
+  id: string;
+  name: string;
+  username: string;
+  avatarUrl: string | null;
+  roles: Role[];
+  isSuspended: boolean;
+  phone: string | null;
+  level: Level;
+  completedOrders: number;
+  walletBalance: number;
+};
+export type OrderMatch = {
+  id: string;
+  shortCode: string;
+  customerName: string;
+  status: OrderStatus;
+  total: number;
+  createdAt: string;
+  venueName: string;
+};
+export type AuditRecord = {
+  id: string;
+  action:
+    | "order_refunded"
+    | "order_cancelled"
+    | "refund_settled"
+    | "wallet_adjusted"
+    | "user_suspended"
+    | "user_reinstated"
+    | "content_removed"
+    | "report_dismissed";
+  agentId: string;
+  agentName: string;
+  userId: string;
+  userName: string;
+  orderId: string | null;
+  amount: number | null;
+  reason: string | null;
+  createdAt: string;
+};
+export type QueueCounts = {
+  reportCount: number;
+  studentClaimCount: number;
+  failingRefundCount: number;
+};
+export type ReportTargetType = "user" | "post" | "message";
+export type OpenReport = {
+  id: string;
+  targetType: ReportTargetType;
+  reportedUser: UserSummary;
+  reporterName: string;
+  reason: string;
+  excerpt: string | null;
+  media: Media | null;
+  createdAt: string;
+};
+export type ReportDecision = "dismissed" | "content_removed" | "user_suspended";
 export type NearbyUser = {
   id: string;
   name: string;
@@ -3588,7 +3828,6 @@ export type FailingRefund = {
   /** False while an attempt may still have paid the refund out */
   canSettle: boolean;
 };
-export type ReportTargetType = "user" | "post" | "message";
 export type RoomMember = {
   id: string;
   name: string;
@@ -3796,6 +4035,16 @@ export const {
   useListMessagesQuery,
   useSendMessageMutation,
   useMarkRoomReadMutation,
+  useSearchAccountsQuery,
+  useGetAccountDetailQuery,
+  useSuspendAccountMutation,
+  useReinstateAccountMutation,
+  useSearchOrdersQuery,
+  useListAuditRecordsQuery,
+  useCountAgentQueuesQuery,
+  useListOpenReportsQuery,
+  useCreateReportMutation,
+  useDecideReportMutation,
   useUpdateLocationMutation,
   useListNearbyUsersQuery,
   useRegisterDeviceMutation,
@@ -3827,7 +4076,6 @@ export const {
   useCreateRefundMutation,
   useListFailingRefundsQuery,
   useSettleRefundMutation,
-  useCreateReportMutation,
   useListRoomsQuery,
   useOpenRoomMutation,
   useCountUnreadMessagesQuery,

@@ -8,6 +8,7 @@ export const STALE_TAGS_BY_EVENT: Partial<Record<ServerEvent['type'], CacheTag[]
   'account.changed': ['users', 'promotions', 'wallet'],
   'booking.changed': ['bookings'],
   'courier.jobs': ['couriers'],
+  'moderation.changed': ['moderation', 'orders', 'refunds'],
   notification: ['notifications'],
   'notification.read': ['notifications'],
   'room.changed': ['rooms'],
@@ -18,5 +19,5 @@ export const STALE_TAGS_BY_EVENT: Partial<Record<ServerEvent['type'], CacheTag[]
   'refund.changed': ['orders', 'refunds'],
   'order.status': ['orders', 'promotions', 'couriers', 'staff', 'wallet'],
   'posts.changed': ['posts'],
-  'student_claims.changed': ['students', 'users', 'promotions'],
+  'student_claims.changed': ['students', 'moderation', 'users', 'promotions'],
 };

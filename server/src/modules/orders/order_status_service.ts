@@ -6,6 +6,7 @@ import { runTransaction, type TransactionContext } from '../../context/transacti
 import { getOnlyRow } from '../../db/query_helpers.ts';
 import { ApiError, createFieldError } from '../../http/api_error.ts';
 import { rewardCompletedOrder } from '../loyalty/loyalty_service.ts';
+import { recordAgentAction } from '../moderation/audit_service.ts';
 import { markCashCollected } from '../payments/payment_service.ts';
 import { refundOrder } from '../payments/refund_service.ts';
 import { releasePromotion } from '../promotions/redemption_service.ts';
@@ -105,5 +106,15 @@ export function changeOrderStatus(
     const record = await lockOrderRecord(transaction, orderId);
     const roles = getOrderRoles(actor, record, context.clock.getNow());
     await applyStatusChange(transaction, record, { id: actor.id, roles }, change);
+    if (change.status === 'cancelled' && roles.includes('agent')) {
+      const { userId } = record.order;
+      await recordAgentAction(transaction, {
+        agentId: actor.id,
+        action: 'order_cancelled',
+        userId,
+        orderId,
+        reason: change.reason,
+      });
+    }
   });
 }

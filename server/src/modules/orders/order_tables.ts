@@ -59,6 +59,7 @@ export const orders = pgTable(
     createdAt: defineInstantColumn().notNull(),
   },
   (table) => [
+    index().on(table.shortCode),
     index().on(table.userId, table.id),
     index().on(table.venueId, table.status),
     index().on(table.courierId, table.status),

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
 import { ApiError, createFieldError } from '../../http/api_error.ts';
 import { createResourceOnce, type IdempotentRequest } from '../idempotency/idempotency_service.ts';
+import { recordAgentAction } from '../moderation/audit_service.ts';
 import { getOrderRecord, lockOrderRecord } from '../orders/order_queries.ts';
 import { payments, type PaymentRow } from '../payments/payment_tables.ts';
 import { getRefundableAmount, issueRefunds, listPaidPayments } from '../payments/refund_service.ts';
@@ -51,5 +52,13 @@ export async function refundAsAgent(
       throw createFieldError('refund_exceeds_payment', 'amount', message, { refundableAmount });
     }
     await issueRefunds(transaction, [{ payment, amount, reason, actorId }]);
+    await recordAgentAction(transaction, {
+      agentId: actorId,
+      action: 'order_refunded',
+      userId: payment.userId,
+      orderId,
+      amount,
+      reason,
+    });
   });
 }

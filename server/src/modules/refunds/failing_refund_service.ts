@@ -5,6 +5,7 @@ import { runTransaction } from '../../context/transaction.ts';
 import { ApiError, createNotFoundError } from '../../http/api_error.ts';
 import { getNewestFirstBounds, toPage, type Page, type PageQuery } from '../../http/pagination.ts';
 import { publishEvent } from '../../realtime/events.ts';
+import { recordAgentAction } from '../moderation/audit_service.ts';
 import { refundChangedEvent } from '../payments/payment_events.ts';
 import { getPaymentRow } from '../payments/payment_service.ts';
 import { payments, refunds } from '../payments/payment_tables.ts';
@@ -47,6 +48,14 @@ export function settleRefundToWallet(context: AppContext, agent: Actor, refundId
       throw new ApiError('refund_not_settleable', `Refund ${refundId} is completed, or PayPal may still complete it`);
     }
     await creditRefund(transaction, { payment, amount: refund.amount, reason: refund.reason, actorId: agent.id });
+    await recordAgentAction(transaction, {
+      agentId: agent.id,
+      action: 'refund_settled',
+      userId: payment.userId,
+      orderId: payment.orderId,
+      amount: refund.amount,
+      reason: refund.reason,
+    });
     await publishEvent(transaction, refundChangedEvent, [payment.userId], { paymentId: payment.id });
   });
 }

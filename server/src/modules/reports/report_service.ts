@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
 import { createFieldError, createNotFoundError } from '../../http/api_error.ts';
+import { announceModerationChange } from '../moderation/moderation_events.ts';
 import { getPost } from '../posts/post_queries.ts';
 import { findReadableMessage } from '../rooms/message_service.ts';
 import { getUserRow } from '../users/user_queries.ts';
@@ -38,4 +39,5 @@ export async function createReport(context: AppContext, reporter: Actor, input: 
     .insert(reports)
     .values({ ...input, ...evidence, reporterId: reporter.id, createdAt: context.clock.getNow() })
     .onConflictDoNothing();
+  await announceModerationChange(context);
 }

@@ -1,5 +1,3 @@
-import { tz } from '@date-fns/tz';
-import { startOfDay } from 'date-fns';
 import { and, desc, eq, gte, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context/app_context.ts';
@@ -10,6 +8,7 @@ import { media } from '../media/media_tables.ts';
 import { orders } from '../orders/order_tables.ts';
 import { messageRecordColumns, toMessage } from '../rooms/message_views.ts';
 import { messages, rooms } from '../rooms/room_tables.ts';
+import { getDayBounds, toCalendarDate } from '../system/calendar.ts';
 import { toUserSummary, userSummaryColumns } from '../users/user_summary.ts';
 import { users } from '../users/user_tables.ts';
 import type { TicketCounts, TicketDetail, TicketListQuery } from './ticket_schemas.ts';
@@ -89,7 +88,7 @@ function countWhere(condition: SQL | undefined): SQL<number> {
 }
 
 export async function countTickets({ database, clock, config }: AppContext, agentId: string): Promise<TicketCounts> {
-  const dayStart = new Date(startOfDay(clock.getNow(), { in: tz(config.timeZone) }));
+  const dayStart = getDayBounds(toCalendarDate(clock.getNow(), config.timeZone), config.timeZone).start;
   const rows = await database
     .select({
       openCount: countWhere(isOpen),

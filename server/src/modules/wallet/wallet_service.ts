@@ -5,6 +5,7 @@ import { ApiError } from '../../http/api_error.ts';
 import { getNewestFirstBounds, toPage, type Page, type PageQuery } from '../../http/pagination.ts';
 import { createResourceOnce, type IdempotentRequest } from '../idempotency/idempotency_service.ts';
 import { getNextLevel, LEVEL_TERMS } from '../loyalty/loyalty_rules.ts';
+import { recordAgentAction } from '../moderation/audit_service.ts';
 import { orders } from '../orders/order_tables.ts';
 import { COMPLETED_STATUSES } from '../orders/order_transitions.ts';
 import { canEnterReferralCode } from '../referrals/referral_service.ts';
@@ -76,6 +77,7 @@ export async function adjustWallet(
   const transactionId = await createResourceOnce(context, request, async (transaction, id) => {
     await lockUser(transaction, userId);
     await postWalletTransaction(transaction, { id, userId, kind: 'adjustment', refId: id, actorId, ...adjustment });
+    await recordAgentAction(transaction, { agentId: actorId, action: 'wallet_adjusted', userId, ...adjustment });
   });
   return getOnlyRow(
     await context.database.select().from(walletTransactions).where(eq(walletTransactions.id, transactionId)),

@@ -604,7 +604,6 @@ CREATE INDEX "student_claims_status_id_index" ON "student_claims" USING btree ("
 CREATE UNIQUE INDEX "student_claims_pending_once" ON "student_claims" USING btree ("user_id") WHERE "student_claims"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "support_tickets_status_closed_at_index" ON "support_tickets" USING btree ("status","closed_at");--> statement-breakpoint
 CREATE INDEX "users_referred_by_index" ON "users" USING btree ("referred_by");--> statement-breakpoint
-CREATE INDEX "users_roles_index" ON "users" USING gin ("roles");--> statement-breakpoint
 CREATE INDEX "users_search_text_index" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_agent_index" ON "users" USING btree ("id") WHERE 'agent' = any("users"."roles");--> statement-breakpoint
 CREATE INDEX "venues_earth_point_index" ON "venues" USING gist ("earth_point");--> statement-breakpoint

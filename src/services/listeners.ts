@@ -5,6 +5,7 @@ import { addChatListeners } from './chat_service';
 import { addPaymentListeners } from './checkout_service';
 import { addCourierListener } from './courier_service';
 import { addOutboxListener } from './outbox_service';
+import { addPostDraftListener } from './post_service';
 import { addPushListeners } from './push_service';
 import { addSessionListeners } from './session_service';
 import { addTrackingListener } from './tracking_service';
@@ -17,6 +18,7 @@ export function addListeners(startListening: StartListening): void {
   addCourierListener(startListening);
   addPaymentListeners(startListening);
   addOutboxListener(startListening);
+  addPostDraftListener(startListening);
   addPushListeners(startListening);
   addSessionListeners(startListening);
   addTrackingListener(startListening);

@@ -21,6 +21,8 @@ import { connectionSlice } from './connection_slice';
 import { invitationSlice } from './invitation_slice';
 import { outboxSlice } from './outbox_slice';
 import { persistSlice } from './persistence';
+import { postDraftSlice } from './post_draft_slice';
+import { postUploadSlice } from './post_upload_slice';
 import { pushSlice } from './push_slice';
 import { settingsSlice } from './settings_slice';
 
@@ -34,6 +36,8 @@ const rootReducer = combineReducers({
   connection: connectionSlice.reducer,
   invitation: persistSlice(invitationSlice),
   outbox: persistSlice(outboxSlice),
+  postDraft: persistSlice(postDraftSlice),
+  postUpload: postUploadSlice.reducer,
   push: persistSlice(pushSlice),
   settings: persistSlice(settingsSlice),
 });

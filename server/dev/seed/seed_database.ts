@@ -3,8 +3,10 @@ import type { DevContext } from '../dev_context.ts';
 import { seedAccounts } from './seed_accounts.ts';
 import { seedOrderHistory } from './seed_order_history.ts';
 import { restoreSeedPhotos } from './seed_photos.ts';
+import { seedPosts } from './seed_posts.ts';
 import { seedPromotions } from './seed_promotions.ts';
 import { seedReferrals } from './seed_referrals.ts';
+import { seedSocial } from './seed_social.ts';
 import { seedVenues } from './seed_venues.ts';
 
 export async function seedEmptyDatabase(context: DevContext): Promise<void> {
@@ -15,4 +17,6 @@ export async function seedEmptyDatabase(context: DevContext): Promise<void> {
   await seedPromotions(context, accounts, venues);
   await seedReferrals(context, accounts);
   await seedOrderHistory(context, accounts, venues);
+  await seedSocial(context, accounts);
+  await seedPosts(context, accounts, venues);
 }

@@ -31,7 +31,7 @@ const GOLDEN_ANGLE_DEGREES = 137.5;
 const pictureByItemName = new Map<string, Promise<Buffer>>();
 
 /** The file in `SEED_PHOTO_DIRECTORY` that is named after the item, such as `pad_thai.webp`. */
-function readItemPhoto(itemName: string): Promise<Buffer> | undefined {
+export function readItemPhoto(itemName: string): Promise<Buffer> | undefined {
   const directory = process.env.SEED_PHOTO_DIRECTORY;
   if (!directory) return undefined;
   const pathStem = path.resolve(directory, itemName.toLowerCase().replaceAll(' ', '_'));

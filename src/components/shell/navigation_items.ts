@@ -1,6 +1,7 @@
 import type { Href } from 'expo-router';
 import type { IconName } from '@/components/visuals/icon';
 import { useCountUnreadMessagesQuery } from '@/generated/api';
+import { useFriendRequestCount } from '@/hooks/use_friend_request_count';
 
 export interface NavigationItem {
   label: string;
@@ -14,8 +15,19 @@ export interface NavigationItem {
 
 export function useNavigationItems(): NavigationItem[] {
   const unreadMessageCount = useCountUnreadMessagesQuery().data?.unreadCount ?? 0;
+  const requestCount = useFriendRequestCount();
   return [
     { kind: 'tab', label: 'Home', href: '/', icon: 'home-outline', activeIcon: 'home' },
+    {
+      kind: 'tab',
+      label: 'Social',
+      href: '/social',
+      icon: 'people-outline',
+      activeIcon: 'people',
+      badgeCount: requestCount,
+    },
+    { kind: 'action', label: 'New post', href: '/new-post', icon: 'add-circle-outline', activeIcon: 'add-circle' },
+    { kind: 'tab', label: 'Map', href: '/map', icon: 'map-outline', activeIcon: 'map' },
     { kind: 'tab', label: 'Wallet', href: '/wallet', icon: 'wallet-outline', activeIcon: 'wallet' },
     {
       kind: 'link',

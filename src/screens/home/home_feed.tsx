@@ -6,6 +6,7 @@ import { SearchButton } from '@/components/forms/search_field';
 import { DOCK_CARD_INSET } from '@/components/layout/floating_dock';
 import { Section } from '@/components/layout/section';
 import { Column, Row } from '@/components/layout/stacks';
+import { FriendPicksRail } from '@/components/posts/friend_picks_rail';
 import { EmptyState } from '@/components/states/empty_state';
 import { VenueFilterButton } from '@/components/venues/venue_filter_button';
 import type { VenueFilter } from '@/components/venues/venue_filter_sheet';
@@ -90,6 +91,7 @@ export const HomeFeed = memo(function HomeFeed(position: Position): ReactElement
       />
       {!cuisine && <PromotionRail />}
       {!cuisine && <ReorderRail type={type} />}
+      {!cuisine && type === 'restaurant' && <FriendPicksRail filter={position} />}
       <Section
         title={`${cuisine ?? (type === 'grocery' ? 'Shops' : 'Restaurants')} near you`}
         action={<VenueFilterButton filter={filter} defaultFilter={DEFAULT_FILTER} onChange={setFilter} />}

@@ -2,34 +2,52 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { RoundButton } from '@/components/controls/round_button';
 import { Screen } from '@/components/layout/screen';
-import { ScrollContent } from '@/components/layout/scroll_content';
-import { Column, Row } from '@/components/layout/stacks';
-import { AppText } from '@/components/visuals/app_text';
-import { Avatar } from '@/components/visuals/avatar';
-import { LevelBadge } from '@/components/visuals/level_badge';
+import { EmptyState } from '@/components/states/empty_state';
+import { useGetProfileQuery } from '@/generated/api';
 import { useAccount } from '@/hooks/use_account';
+import { useAppDispatch } from '@/hooks/use_app_store';
+import { postDraftChanged } from '@/store/post_draft_slice';
 import { AccountLinks } from './account_links';
+import { ProfileGallery } from './profile_gallery';
+import { ProfileSummary } from './profile_summary';
 import { WorkModeTiles } from './work_mode_tiles';
 
 export function OwnProfileScreen(): ReactElement {
+  const dispatch = useAppDispatch();
   const account = useAccount();
+  const profile = useGetProfileQuery({ id: account.id }).data;
+  const statistics = [
+    { label: 'Posts', value: profile?.postCount },
+    { label: 'Friends', value: profile?.friendCount },
+    { label: 'Orders', value: account.completedOrders },
+  ];
+
+  function startGalleryPost(): void {
+    dispatch(postDraftChanged({ kind: 'gallery' }));
+    router.push('/new-post');
+  }
+
+  const actions = (
+    <>
+      <RoundButton icon="create-outline" label="Edit profile" onPress={() => router.push('/profile/edit')} />
+      <RoundButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />
+    </>
+  );
+  const emptyState = (
+    <EmptyState
+      illustration="plate"
+      title="Your gallery is empty"
+      hint="Keep your best meals here, so that others can get to know you."
+      action={{ label: 'Add a post', onPress: startGalleryPost }}
+    />
+  );
   return (
-    <Screen
-      title="Profile"
-      actions={<RoundButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />}
-    >
-      <ScrollContent>
-        <Row gap="lg">
-          <Avatar person={account} size={88} />
-          <Column gap="xs" align="flex-start" isFlexible>
-            <AppText variant="name">{account.name}</AppText>
-            <AppText variant="secondary">{`@${account.username}`}</AppText>
-            <LevelBadge level={account.level} />
-          </Column>
-        </Row>
+    <Screen title="Profile" actions={actions}>
+      <ProfileGallery userId={account.id} emptyState={emptyState}>
+        <ProfileSummary profile={account} statistics={statistics} />
         <WorkModeTiles />
         <AccountLinks />
-      </ScrollContent>
+      </ProfileGallery>
     </Screen>
   );
 }

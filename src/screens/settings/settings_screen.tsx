@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll_content';
@@ -27,6 +28,9 @@ export function SettingsScreen(): ReactElement {
     <Screen title="Settings">
       <ScrollContent>
         <AppearanceSettings />
+        <SettingsGroup title="Privacy">
+          <SettingsRow icon="ban-outline" title="Blocked people" onPress={() => router.push('/settings/blocked')} />
+        </SettingsGroup>
         <SettingsGroup title="About">
           <InfoRow icon="information-circle-outline" title="Version" value={Constants.expoConfig?.version} />
         </SettingsGroup>

@@ -7,13 +7,14 @@ import { TwoPanes } from '@/components/layout/two_panes';
 import { PushPrompt } from '@/components/notifications/push_prompt';
 import { OrderReceipt } from '@/components/orders/order_receipt';
 import { OrderTimeline } from '@/components/orders/order_timeline';
+import { PostOrderButton } from '@/components/posts/post_order_button';
 import { ShareBreakdown } from '@/components/splits/share_breakdown';
 import { ShareList } from '@/components/splits/share_list';
 import { QueryView } from '@/components/states/query_view';
 import { ScreenSkeleton } from '@/components/states/skeleton';
 import { useGetOrderQuery } from '@/generated/api';
-import { useChatOpener } from '@/hooks/use_chat_opener';
 import { useAccount } from '@/hooks/use_account';
+import { useChatOpener } from '@/hooks/use_chat_opener';
 import { useLayout } from '@/hooks/use_layout';
 import { findRequestedShare } from '@/utils/shares';
 import { OrderActions } from './order_actions';
@@ -52,6 +53,7 @@ export function TrackingScreen(): ReactElement {
                   {order.etaAt !== null && <PushPrompt benefit="Follow this order without keeping Tuckin open." />}
                   {(order.canRate || order.rating !== null) && <RatingCard order={order} />}
                   <OrderTimeline timeline={order.timeline} mode={order.mode} timeZone={order.venue.timeZone} />
+                  <PostOrderButton order={order} />
                   <OrderActions order={order} />
                   <Button
                     label="Chat with support"

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/controls/button';
 import { FactsCard, type Fact } from '@/components/layout/facts_card';
 import { Column, Row } from '@/components/layout/stacks';
+import { FriendPicksRail } from '@/components/posts/friend_picks_rail';
 import { Notice } from '@/components/states/notice';
 import { AppText } from '@/components/visuals/app_text';
 import { Picture } from '@/components/visuals/picture';
@@ -64,6 +65,7 @@ export function VenueOverview({ venue, coverHeight }: { venue: Venue; coverHeigh
         {venue.description ? <AppText>{venue.description}</AppText> : null}
         {!venue.isOpen && <Notice icon="moon" message={describeClosure(venue, now)} />}
         <FactsCard facts={listFacts(venue, now, formatMoney)} />
+        <FriendPicksRail filter={{ venueId: venue.id }} />
       </Column>
       {isInfoOpen && <VenueInfoSheet venue={venue} onClose={() => setIsInfoOpen(false)} />}
     </>

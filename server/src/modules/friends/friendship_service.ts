@@ -13,6 +13,10 @@ import { blocks, friendships } from './friend_tables.ts';
 
 type Pair = Pick<Friendship, 'userA' | 'userB'>;
 
+export function toPair(firstId: string, secondId: string): Pair {
+  return firstId < secondId ? { userA: firstId, userB: secondId } : { userA: secondId, userB: firstId };
+}
+
 /** Locks both users, so that a request and a block between them never interleave. */
 function changePair<Result>(
   context: AppContext,
@@ -21,7 +25,7 @@ function changePair<Result>(
   applyChange: (transaction: TransactionContext, pair: Pair) => Promise<Result>,
 ): Promise<Result> {
   if (callerId === userId) throw createFieldError('validation_failed', 'userId', "Must differ from the caller's id");
-  const pair = callerId < userId ? { userA: callerId, userB: userId } : { userA: userId, userB: callerId };
+  const pair = toPair(callerId, userId);
   return runTransaction(context, async (transaction) => {
     await lockUser(transaction, pair.userA);
     await lockUser(transaction, pair.userB);

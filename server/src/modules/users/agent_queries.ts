@@ -9,7 +9,7 @@ const prepareAgentIdQuery = definePreparedQuery((database) =>
     .select({ id: users.id })
     .from(users)
     // The role is a literal, so that the partial index of agents applies.
-    .where(and(sql`${users.roles} @> '{agent}'`, isActiveUser))
+    .where(and(sql`'agent' = any(${users.roles})`, isActiveUser))
     .prepare('agent_ids'),
 );
 

@@ -36,7 +36,6 @@ export const users = pgTable(
   },
   (table) => [
     index().on(table.referredBy),
-    index().using('gin', table.roles),
     index().using('gin', table.searchText.op('gin_trgm_ops')),
     index('users_agent_index')
       .on(table.id)

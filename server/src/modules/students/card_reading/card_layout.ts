@@ -70,7 +70,8 @@ function groupIntoRuns(words: RecognizedText[]): RecognizedText[] {
         isOnSameLine(candidate, word) && word.bbox.x0 - candidate.bbox.x1 < MAX_WORD_GAP * getTextHeight(candidate),
     );
     if (run) Object.assign(run, joinTexts(run, word));
-    else runs.push({ ...word });
+    // A single character with nothing before it is usually a logo.
+    else if (word.text.length > 1 || /\d/.test(word.text)) runs.push({ ...word });
   }
   return runs.sort((first, second) => first.bbox.y0 - second.bbox.y0);
 }

@@ -1,4 +1,4 @@
-import { getTextHeight, isDirectlyBelow, type CardEntry, type CardLabel } from './card_layout.ts';
+import { getTextHeight, isDirectlyBelow, joinTexts, type CardEntry, type CardLabel } from './card_layout.ts';
 
 const INSTITUTION_PATTERN =
   /\b(?:universi\p{L}+|college|institut\p{L}*|academy|polytechnic|conservato\p{L}+|hochschule|seminary)/iu;
@@ -11,6 +11,12 @@ const CARD_VOCABULARY_PATTERN =
   /\b(?:students?|card|id|identi\w+|campus|library|(?:under|post)?graduate|(?:full|part).time|union|signature|bachelor|master|b\.?sc|m\.?sc|phd|ba|year|of|and|the|arts?|sciences?|studies|engineering|business|medicine|technology|international|access|photo|scholar)\b/i;
 const NAME_PATTERN = /^\p{Lu}[\p{L}'.-]+,?(?: [\p{L}'.-]+,?){0,3} \p{Lu}[\p{L}'-]+(?: \p{Lu}\.?)?$/u;
 const LOWER_CASE_WORDS = ['of', 'and', 'the', 'for', 'at', 'in', 'de', 'der', 'van', 'von'];
+const SAME_SIZE_RATIO = 0.9;
+
+/** A sans-serif I looks like l, and no part of a name starts with l except the particles la, le, las and los. */
+function restoreInitialI(name: string): string {
+  return name.replaceAll(/(?<=^|[ -])l(?![aeo]s? )/g, 'I');
+}
 
 /** Drops the punctuation that the recogniser found around the text. */
 function trimText(text: string): string {
@@ -73,21 +79,34 @@ function findLabelledName(entries: CardEntry[]): string | undefined {
   return givenName && `${givenName} ${surname}`;
 }
 
+function isPersonName(text: string): boolean {
+  return (
+    NAME_PATTERN.test(text) &&
+    ![CARD_VOCABULARY_PATTERN, INSTITUTION_PATTERN, SCHOOL_PATTERN].some((pattern) => pattern.test(text))
+  );
+}
+
+/** A single word may be the first half of a name that is broken over two lines. */
+function joinBrokenName(line: CardEntry, lines: CardEntry[]): CardEntry {
+  const lineBelow = lines.find((candidate) => isDirectlyBelow(candidate, line));
+  if (!lineBelow) return line;
+  const isSurnameBelow =
+    !lineBelow.text.includes(' ') && getTextHeight(lineBelow) > SAME_SIZE_RATIO * getTextHeight(line);
+  const joinedLines = joinTexts(line, lineBelow);
+  return (!line.text.includes(' ') || isSurnameBelow) && isPersonName(joinedLines.text) ? joinedLines : line;
+}
+
 /** The largest text that looks like a person's name. */
 function findUnlabelledName(entries: CardEntry[]): string | undefined {
   const schoolEntries = findSchoolEntries(entries);
-  return entries
-    .filter((entry) => !entry.label && !schoolEntries.includes(entry))
-    .sort((first, second) => getTextHeight(second) - getTextHeight(first))
-    .map(({ text }) => trimText(text))
-    .find(
-      (text) =>
-        NAME_PATTERN.test(text) &&
-        ![CARD_VOCABULARY_PATTERN, INSTITUTION_PATTERN, SCHOOL_PATTERN].some((pattern) => pattern.test(text)),
-    );
+  const lines = entries.filter((entry) => !entry.label && !schoolEntries.includes(entry));
+  return lines
+    .toSorted((first, second) => getTextHeight(second) - getTextHeight(first))
+    .map((line) => restoreInitialI(trimText(joinBrokenName(line, lines).text)))
+    .find(isPersonName);
 }
 
 export function findHolderName(entries: CardEntry[]): string | null {
   const printedName = findLabelledName(entries) ?? findUnlabelledName(entries);
-  return printedName ? toTitleCase(printedName.split(/, ?/).reverse().join(' ')) : null;
+  return printedName ? toTitleCase(restoreInitialI(printedName).split(/, ?/).reverse().join(' ')) : null;
 }

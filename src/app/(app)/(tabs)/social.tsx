@@ -1,0 +1,1 @@
+export { SocialScreen as default } from '@/screens/social/social_screen';

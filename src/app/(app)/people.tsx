@@ -1,0 +1,1 @@
+export { PeopleSearchScreen as default } from '@/screens/social/people_search_screen';

@@ -1,0 +1,1 @@
+export { BlockedUsersScreen as default } from '@/screens/settings/blocked_users_screen';

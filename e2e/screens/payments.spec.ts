@@ -13,7 +13,7 @@ test('paying by card', async ({ serverUrl, openApp }) => {
   await chooseMethod(page, 'Card');
   await page.getByRole('switch', { name: 'Use wallet first' }).click();
   await getButton(page, /^Promo code/).click();
-  await page.getByLabel('Enter a code').fill('gold15');
+  await page.getByRole('textbox', { name: 'Enter a code' }).fill('gold15');
   await getButton(page, 'Apply code').click();
   await captureScreen(page, 'checkout_promo_sheet');
 
@@ -72,5 +72,6 @@ test('a new level', async ({ serverUrl, openApp }) => {
 
   // The celebration ends before a capture at every width would.
   await expect(getText(page, "You've reached Gold!")).toBeVisible();
+  await page.waitForTimeout(400);
   await page.screenshot({ path: 'screenshots/level_celebration.png' });
 });

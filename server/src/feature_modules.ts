@@ -8,6 +8,7 @@ import { courierModule } from './modules/couriers/courier_module.ts';
 import { discoveryModule } from './modules/discovery/discovery_module.ts';
 import type { FeatureModule } from './modules/feature_module.ts';
 import { friendModule } from './modules/friends/friend_module.ts';
+import { groupOrderModule } from './modules/group_orders/group_order_module.ts';
 import { createMediaModule } from './modules/media/media_module.ts';
 import { menuFileModule } from './modules/menu_files/menu_file_module.ts';
 import { menuModule } from './modules/menus/menu_module.ts';
@@ -40,6 +41,7 @@ const domainModules: FeatureModule[] = [
   courierModule,
   discoveryModule,
   friendModule,
+  groupOrderModule,
   menuFileModule,
   menuModule,
   messageModule,

@@ -12,6 +12,7 @@ export const addTagTypes = [
   "discovery",
   "venues",
   "friends",
+  "group_orders",
   "menus",
   "messages",
   "moderation",
@@ -617,6 +618,77 @@ const injectedRtkApi = api
         query: () => ({ url: `/friend-suggestions` }),
         providesTags: ["friends"],
       }),
+      createGroupOrder: build.mutation<
+        CreateGroupOrderApiResponse,
+        CreateGroupOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/group-orders`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["group_orders"],
+      }),
+      listActiveGroupOrders: build.query<
+        ListActiveGroupOrdersApiResponse,
+        ListActiveGroupOrdersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${encodeURIComponent(String(queryArg.id))}/group-orders`,
+        }),
+        providesTags: ["group_orders"],
+      }),
+      getGroupOrder: build.query<GetGroupOrderApiResponse, GetGroupOrderApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/group-orders/${encodeURIComponent(String(queryArg.id))}`,
+          }),
+          providesTags: ["group_orders"],
+        },
+      ),
+      changeGroupOrderLine: build.mutation<
+        ChangeGroupOrderLineApiResponse,
+        ChangeGroupOrderLineApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/group-orders/${encodeURIComponent(String(queryArg.id))}/lines`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["group_orders"],
+      }),
+      setGroupOrderReadiness: build.mutation<
+        SetGroupOrderReadinessApiResponse,
+        SetGroupOrderReadinessApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/group-orders/${encodeURIComponent(String(queryArg.id))}/readiness`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["group_orders"],
+      }),
+      removeGroupOrderMember: build.mutation<
+        RemoveGroupOrderMemberApiResponse,
+        RemoveGroupOrderMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/group-orders/${encodeURIComponent(String(queryArg.id))}/members/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["group_orders"],
+      }),
+      setGroupOrderStatus: build.mutation<
+        SetGroupOrderStatusApiResponse,
+        SetGroupOrderStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/group-orders/${encodeURIComponent(String(queryArg.id))}/status`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["group_orders"],
+      }),
       importMenu: build.mutation<ImportMenuApiResponse, ImportMenuApiArg>({
         query: (queryArg) => ({
           url: `/venues/${encodeURIComponent(String(queryArg.id))}/menu-imports`,
@@ -1059,7 +1131,13 @@ const injectedRtkApi = api
         ListPromotionsApiResponse,
         ListPromotionsApiArg
       >({
-        query: () => ({ url: `/promotions` }),
+        query: (queryArg) => ({
+          url: `/promotions`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
         providesTags: ["promotions"],
       }),
       createPromotion: build.mutation<
@@ -1683,6 +1761,8 @@ export type QuoteOrderApiArg = {
     scheduledFor?: string;
     promoCode?: string;
     split?: SplitRequest;
+    /** Checks out a locked group order, whose lines `items` must repeat */
+    groupOrderId?: string;
     /** The most to take from the wallet; capped at what the caller owes */
     walletAmount?: number;
     kitchenNote?: string;
@@ -1709,6 +1789,8 @@ export type CreateOrderApiArg = {
     scheduledFor?: string;
     promoCode?: string;
     split?: SplitRequest;
+    /** Checks out a locked group order, whose lines `items` must repeat */
+    groupOrderId?: string;
     /** The most to take from the wallet; capped at what the caller owes */
     walletAmount?: number;
     kitchenNote?: string;
@@ -1941,6 +2023,56 @@ export type ListFriendSuggestionsApiResponse = /** status 200 Success */ {
   nextCursor: string | null;
 };
 export type ListFriendSuggestionsApiArg = void;
+export type CreateGroupOrderApiResponse = /** status 201 Success */ GroupOrder;
+export type CreateGroupOrderApiArg = {
+  body: {
+    roomId: string;
+    venueId: string;
+  };
+};
+export type ListActiveGroupOrdersApiResponse = /** status 200 Success */ {
+  items: {
+    id: string;
+    venueName: string;
+  }[];
+  nextCursor: string | null;
+};
+export type ListActiveGroupOrdersApiArg = {
+  id: string;
+};
+export type GetGroupOrderApiResponse = /** status 200 Success */ GroupOrder;
+export type GetGroupOrderApiArg = {
+  id: string;
+};
+export type ChangeGroupOrderLineApiResponse = unknown;
+export type ChangeGroupOrderLineApiArg = {
+  id: string;
+  body: {
+    itemId: string;
+    optionIds?: string[];
+    /** A difference, so that concurrent changes add up */
+    qtyChange: number;
+  };
+};
+export type SetGroupOrderReadinessApiResponse = unknown;
+export type SetGroupOrderReadinessApiArg = {
+  id: string;
+  body: {
+    isReady: boolean;
+  };
+};
+export type RemoveGroupOrderMemberApiResponse = unknown;
+export type RemoveGroupOrderMemberApiArg = {
+  id: string;
+  userId: string;
+};
+export type SetGroupOrderStatusApiResponse = unknown;
+export type SetGroupOrderStatusApiArg = {
+  id: string;
+  body: {
+    status: "open" | "locked" | "closed";
+  };
+};
 export type ImportMenuApiResponse = /** status 200 Success */ MenuImport;
 export type ImportMenuApiArg = {
   id: string;
@@ -2296,7 +2428,10 @@ export type ListPromotionsApiResponse = /** status 200 Success */ {
   items: Promotion[];
   nextCursor: string | null;
 };
-export type ListPromotionsApiArg = void;
+export type ListPromotionsApiArg = {
+  lat?: number;
+  lng?: number;
+};
 export type CreatePromotionApiResponse =
   /** status 201 Success */ ManagedPromotion;
 export type CreatePromotionApiArg = {
@@ -2898,6 +3033,12 @@ export type ServerEvent =
   | {
       type: "friends.changed";
       data: {};
+    }
+  | {
+      type: "group_order.changed";
+      data: {
+        groupOrderId: string;
+      };
     }
   | {
       type: "message";
@@ -3554,6 +3695,35 @@ export type FriendSuggestion = {
   relationship: Relationship;
   reason: "referrer" | "invitee" | "mutual_friends" | "nearby";
 };
+export type GroupOrderMember = {
+  user: UserSummary;
+  lines: OrderLine[];
+  subtotal: number;
+  isReady: boolean;
+  /** Set once the cart is ordered */
+  shareStatus?: "requested" | "paid" | "declined" | "expired";
+};
+export type GroupOrder = {
+  id: string;
+  roomId: string;
+  hostId: string;
+  venue: OrderVenue;
+  status: "open" | "locked" | "ordered" | "closed";
+  /** The host comes first */
+  members: GroupOrderMember[];
+  subtotal: number;
+  /** The latest order; a failed split unless `status` is `ordered` */
+  order: {
+    id: string;
+    status: OrderStatus;
+    mode: OrderMode;
+    scheduledFor: string | null;
+    etaAt: string | null;
+    splitType: ("equal" | "by_item" | "hosted") | null;
+    splitDueAt: string | null;
+  } | null;
+  closesAt: string;
+};
 export type MenuRowError = {
   /** As a spreadsheet numbers it, from 1 */
   row: number;
@@ -4022,6 +4192,13 @@ export const {
   useGetProfileQuery,
   useSearchPeopleQuery,
   useListFriendSuggestionsQuery,
+  useCreateGroupOrderMutation,
+  useListActiveGroupOrdersQuery,
+  useGetGroupOrderQuery,
+  useChangeGroupOrderLineMutation,
+  useSetGroupOrderReadinessMutation,
+  useRemoveGroupOrderMemberMutation,
+  useSetGroupOrderStatusMutation,
   useImportMenuMutation,
   useExportMenuQuery,
   useGetMenuTemplateQuery,

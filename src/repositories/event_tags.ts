@@ -15,6 +15,7 @@ export const STALE_TAGS_BY_EVENT: Partial<Record<ServerEvent['type'], CacheTag[]
   'room.history': ['rooms'],
   'ticket.changed': ['support'],
   'friends.changed': ['friends', 'rooms', 'nearby', 'posts'],
+  'group_order.changed': ['group_orders'],
   'payment.status': ['checkout'],
   'refund.changed': ['orders', 'refunds'],
   'order.status': ['orders', 'promotions', 'couriers', 'staff', 'wallet'],

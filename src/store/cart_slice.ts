@@ -133,8 +133,6 @@ export const cartSlice = createSlice({
   selectors: {
     selectCartItemCount: ({ lines }) => lines.reduce((itemCount, line) => itemCount + line.qty, 0),
     selectCartSubtotal: ({ lines }) => lines.reduce((subtotal, line) => subtotal + line.qty * line.unitPrice, 0),
-    selectItemQuantity: ({ lines }, itemId: string) =>
-      lines.reduce((quantity, line) => quantity + (line.itemId === itemId ? line.qty : 0), 0),
   },
 });
 
@@ -149,4 +147,4 @@ export const {
   cartOrdered,
   cartCleared,
 } = cartSlice.actions;
-export const { selectCartItemCount, selectCartSubtotal, selectItemQuantity } = cartSlice.selectors;
+export const { selectCartItemCount, selectCartSubtotal } = cartSlice.selectors;

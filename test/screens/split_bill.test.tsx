@@ -21,7 +21,7 @@ it('gives an assigned dish to its person', async () => {
   await pressControl('By item', 'radio');
   await pressControl('Margherita: Grace', 'checkbox');
   await pressControl('Continue to checkout');
-  expect(await screen.findByRole('button', { name: 'Pay your share, $0.00' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Ask friends to pay' })).toBeOnTheScreen();
 });
 
 it('offers no cash', async () => {

@@ -29,6 +29,24 @@ export async function createSplitScenario(serverUrl, overrides) {
   return { ...scenario, grace, alan };
 }
 
+/** A split scenario whose three friends share the chat `room`. */
+export async function createGroupScenario(serverUrl, overrides) {
+  const scenario = await createSplitScenario(serverUrl, overrides);
+  const room = await scenario.customer.api.post('/rooms', {
+    memberIds: [scenario.grace.id, scenario.alan.id],
+    name: 'Lunch',
+  });
+  return { ...scenario, room };
+}
+
+export function startGroupOrder({ customer, room, venue }) {
+  return customer.api.post('/group-orders', { roomId: room.id, venueId: venue.id });
+}
+
+export function addGroupDish(member, groupOrder, item) {
+  return member.api.post(`/group-orders/${groupOrder.id}/lines`, { itemId: item.id, qtyChange: 1 });
+}
+
 export function startEqualSplit(scenario) {
   const split = { type: 'equal', friendIds: [scenario.grace.id, scenario.alan.id] };
   return placeOrder(scenario, { paymentMethod: 'wallet', split });

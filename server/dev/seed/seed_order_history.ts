@@ -22,7 +22,7 @@ import type { SeededVenue } from './seed_venues.ts';
 const HOURS_BETWEEN_ORDERS = 43;
 const SECONDS_BETWEEN_STATUSES = 330;
 
-function toCartLine({ id, options, optionGroups }: MenuItemRow): CartLine {
+export function toCartLine({ id, options, optionGroups }: MenuItemRow): CartLine {
   const requiredOptions = optionGroups.flatMap(({ name, minSelections }) =>
     options.filter(({ group }) => group === name).slice(0, minSelections),
   );

@@ -5,7 +5,7 @@ import { createScenario, placeOrder, requestOrder, requestQuote } from '../suppo
 import { createPromotion } from '../support/payment_factories.ts';
 import { startTestServer } from '../support/test_server.ts';
 import { createUser } from '../support/user_factories.ts';
-import { createVenue } from '../support/venue_factories.ts';
+import { createVenue, movePosition } from '../support/venue_factories.ts';
 
 const server = await startTestServer();
 
@@ -101,6 +101,14 @@ describe('a limit of 1', () => {
 });
 
 describe('the offers', () => {
+  it.each([
+    [9_000, true],
+    [11_000, false],
+  ])("include a venue's promotion %i m away: %s", async (distanceMeters, expected) => {
+    const venue = await createVenue(server);
+    const { lat, lng } = movePosition(venue, distanceMeters);
+    expect(await isListed(`/promotions?lat=${lat}&lng=${lng}`, { venueId: venue.id })).toBe(expected);
+  });
   it.each([
     ['silver', false],
     ['gold', true],

@@ -27,6 +27,10 @@ export function addPayPalFault(server, operation, fault) {
   server.context.fakePayPal.faultQueues[operation].push(fault);
 }
 
+export function clearPayPalFaults(server) {
+  for (const faultQueue of Object.values(server.context.fakePayPal.faultQueues)) faultQueue.length = 0;
+}
+
 export function resolvePendingAtPayPal(server, status) {
   server.context.fakePayPal.account.resolvePendingTransactions(status);
 }

@@ -53,7 +53,10 @@ export function formatMinutesUntil(instant: string, now: Date): string {
 }
 
 /** "12 min", or the day and time of an order that is on schedule. Null once the order is finished. */
-export function formatEta(order: Order, now: Date): string | null {
+export function formatEta(
+  order: Pick<Order, 'etaAt' | 'mode' | 'status' | 'scheduledFor' | 'venue'>,
+  now: Date,
+): string | null {
   if (order.etaAt === null) return null;
   if (order.mode === 'pickup' && order.status === 'ready') return 'Ready now';
   return order.etaAt === order.scheduledFor

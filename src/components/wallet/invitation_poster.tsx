@@ -18,7 +18,7 @@ export function InvitationPoster({ referralCode, reward }: { referralCode: strin
         <Column gap="xs" isFlexible>
           <AppText variant="section">{`Tuck in together, get ${rewardText} each`}</AppText>
           <AppText variant="secondary">
-            One friend joins Tuckin with this code. After their first order, both are rewarded.
+            Friends who join with this code earn it for you both with their first order.
           </AppText>
         </Column>
         <Illustration name="wrappedGift" size={52} />

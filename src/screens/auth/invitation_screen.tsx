@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { ScreenFrame } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll_content';
@@ -9,6 +10,7 @@ import { QueryView } from '@/components/states/query_view';
 import { Skeleton, SkeletonBlock } from '@/components/states/skeleton';
 import { AppText } from '@/components/visuals/app_text';
 import { InvitationPoster } from '@/components/wallet/invitation_poster';
+import { DIALOG_WIDTH } from '@/constants/layout';
 import { useGetConfigQuery } from '@/generated/api';
 import { useAppDispatch, useAppSelector } from '@/hooks/use_app_store';
 import { useErrorFormatter } from '@/hooks/use_error_formatter';
@@ -44,20 +46,20 @@ export function InvitationScreen(): ReactElement {
     openApp();
   }
 
-  const footer = (
-    <>
+  const actions = (
+    <Column gap="sm">
       {error !== undefined && <Notice tone="error" message={formatError(error)} />}
       <Button label="Accept invitation" isBusy={isLoading} onPress={acceptInvitation} />
       <Button label="Continue without it" variant="text" onPress={openApp} />
-    </>
+    </Column>
   );
   return (
     <ScreenFrame>
-      <ScrollContent footer={footer}>
-        <Column gap="xl" justify="center" style={{ flexGrow: 1 }}>
+      <ScrollContent>
+        <Column gap="xl" justify="center" style={styles.content}>
           <Column gap="lg" align="center">
             <FoodCollage size={COLLAGE_SIZE} />
-            <AppText variant="amount" role="heading" align="center">
+            <AppText variant="name" role="heading" align="center">
               A friend saved you a seat
             </AppText>
           </Column>
@@ -73,8 +75,13 @@ export function InvitationScreen(): ReactElement {
               <InvitationPoster referralCode={referralCode.toUpperCase()} reward={referralReward} />
             )}
           </QueryView>
+          {actions}
         </Column>
       </ScrollContent>
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, width: '100%', maxWidth: DIALOG_WIDTH, alignSelf: 'center' },
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RoomAvatar } from '@/components/chat/room_avatar';
 import { RoundButton } from '@/components/controls/round_button';
 import { Touchable } from '@/components/controls/touchable';
+import { RoomGroupOrderButton } from '@/components/group_orders/room_group_order_button';
 import { BackButton, HeaderBar } from '@/components/layout/screen';
 import { Column, Row } from '@/components/layout/stacks';
 import { AppText } from '@/components/visuals/app_text';
@@ -53,6 +54,7 @@ function RoomIdentity({ room }: { room: Room }): ReactElement {
       >
         {identity}
       </Touchable>
+      <RoomGroupOrderButton roomId={room.id} />
       {friend && (
         <RoundButton
           icon="videocam"

@@ -30,12 +30,21 @@ export function CheckoutForm({ source, splitRow, children }: CheckoutFormProps):
   const checkout = useCheckout(source);
   const { quote, refusal } = checkout;
 
+  const amountDue = quote && getAmountDue(quote);
+  const isSplit = source.contents.split !== undefined;
+  const wording =
+    isSplit && amountDue === 0
+      ? { label: 'Ask friends to pay' }
+      : {
+          label: isSplit ? 'Pay your share' : 'Place order',
+          detail: amountDue === undefined ? undefined : formatMoney(amountDue),
+        };
+
   const action = (
     <>
       {refusal && <Notice tone="error" message={formatError(refusal)} />}
       <Button
-        label={source.contents.split ? 'Pay your share' : 'Place order'}
-        detail={quote && formatMoney(getAmountDue(quote))}
+        {...wording}
         isDisabled={refusal !== undefined}
         isBusy={checkout.isPlacing || checkout.isQuoting}
         onPress={checkout.submitOrder}

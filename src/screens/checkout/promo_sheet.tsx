@@ -19,7 +19,7 @@ export function PromoSheet({ cart, onClose }: { cart: Quotation['cart']; onClose
   const formatMoney = useMoneyFormatter();
   const chosenCode = useAppSelector((state) => state.checkout.promoCode);
   const [requestQuote] = api.useLazyQuoteOrderQuery();
-  const promotions = useListPromotionsQuery().data?.items ?? [];
+  const promotions = useListPromotionsQuery({}).data?.items ?? [];
   const offers = promotions.filter(({ venueId }) => venueId === null || venueId === cart.venueId);
 
   function chooseCode(promoCode: string | null): void {

@@ -18,11 +18,10 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use_app_store';
 import { useErrorFormatter } from '@/hooks/use_error_formatter';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
 import { splitFriendsChanged, splitTypeChanged } from '@/store/cart_slice';
+import { MAX_SPLIT_FRIEND_COUNT } from '@/utils/shares';
 import { LineAssignments } from './line_assignments';
 import { useCartSource } from './use_checkout_source';
 import { useQuote } from './use_quote';
-
-const MAX_FRIEND_COUNT = 9;
 
 const TYPE_CHOICES: Choice<SplitRequest['type']>[] = [
   { value: 'equal', label: 'Equally', icon: 'pie-chart' },
@@ -120,7 +119,7 @@ export function SplitBillForm({ venueId }: { venueId: string }): ReactElement {
         >
           <FriendPicker
             selectedFriends={splitFriends}
-            maxCount={MAX_FRIEND_COUNT}
+            maxCount={MAX_SPLIT_FRIEND_COUNT}
             onChange={(friends) => dispatch(splitFriendsChanged(friends))}
           />
         </Sheet>

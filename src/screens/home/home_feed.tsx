@@ -89,7 +89,7 @@ export const HomeFeed = memo(function HomeFeed(position: Position): ReactElement
         selectedCuisine={cuisine}
         onSelect={(newCuisine) => setCategory({ type, cuisine: newCuisine })}
       />
-      {!cuisine && <PromotionRail />}
+      {!cuisine && <PromotionRail {...position} />}
       {!cuisine && <ReorderRail type={type} />}
       {!cuisine && type === 'restaurant' && <FriendPicksRail filter={position} />}
       <Section

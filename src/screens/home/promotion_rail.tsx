@@ -9,14 +9,15 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use_app_store';
 import { useFeedback } from '@/hooks/use_feedback';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
 import { playHaptic } from '@/lib/device/haptics';
+import type { Position } from '@/lib/device/location';
 import { promoCodeChosen } from '@/store/checkout_slice';
 
-export function PromotionRail(): ReactElement | null {
+export function PromotionRail(position: Position): ReactElement | null {
   const dispatch = useAppDispatch();
   const formatMoney = useMoneyFormatter();
   const { showMessage } = useFeedback();
   const chosenCode = useAppSelector((state) => state.checkout.promoCode);
-  const promotions = useListPromotionsQuery().data?.items ?? [];
+  const promotions = useListPromotionsQuery(position).data?.items ?? [];
   if (promotions.length === 0) return null;
 
   function choosePromotion({ code, venueId }: Promotion): void {

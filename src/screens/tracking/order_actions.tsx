@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/controls/button';
 import { useCancelOrderMutation, type Order } from '@/generated/api';
@@ -25,6 +26,15 @@ export function OrderActions({ order }: { order: Order }): ReactElement | null {
   if (order.nextStatuses.includes('cancelled'))
     return <Button label="Cancel order" variant="danger" isBusy={isCancelling} onPress={cancelWithConsent} />;
   const isFailedSplit = order.status === 'cancelled' && order.shares?.some(({ status }) => status !== 'paid');
+  if (isFailedSplit && order.groupOrderId) {
+    return (
+      <Button
+        label="Back to the group cart"
+        icon="people"
+        onPress={() => router.dismissTo(`/group-orders/${order.groupOrderId}`)}
+      />
+    );
+  }
   if (isFailedSplit && isOrganiser)
     return <Button label="Restore cart" icon="bag-handle" onPress={() => restoreSplit(order)} />;
   return order.etaAt === null ? <Button label="Reorder" icon="repeat" onPress={() => repeatOrder(order)} /> : null;

@@ -58,7 +58,7 @@ export function OrderHeadline({ order }: { order: OrderDetail }): ReactElement {
         <AppText variant="amount" role="heading" aria-level={2} isTabular={splitDueAt !== null}>
           {splitDueAt ? (
             <>
-              <Countdown deadline={splitDueAt} /> to pay
+              <Countdown deadline={splitDueAt} /> left to pay
             </>
           ) : (
             (eta ?? APPEARANCE_BY_STATUS[order.status].label)

@@ -3,9 +3,7 @@ import { RoundButton } from '@/components/controls/round_button';
 import { Tag } from '@/components/visuals/tag';
 import { SPACING } from '@/constants/layout';
 import type { MenuItem, Venue } from '@/generated/api';
-import { useAppSelector } from '@/hooks/use_app_store';
-import { useCartActions } from '@/hooks/use_cart_actions';
-import { selectItemQuantity } from '@/store/cart_slice';
+import { useMenuCart } from '@/hooks/use_menu_cart';
 import { toOrderLine } from '@/utils/menu_selection';
 
 export interface MenuItemViewProps {
@@ -16,8 +14,7 @@ export interface MenuItemViewProps {
 
 /** Adds the item at once, or opens its sheet when it has options to choose. */
 export function AddItemButton({ venue, item, onOpen }: MenuItemViewProps): ReactElement {
-  const { addLines } = useCartActions();
-  const quantity = useAppSelector((state) => selectItemQuantity(state, item.id));
+  const { quantity, addLine } = useMenuCart(venue, item.id);
   if (!item.available) return <Tag label="Sold out" style={{ margin: SPACING.xs }} />;
   return (
     <RoundButton
@@ -27,7 +24,7 @@ export function AddItemButton({ venue, item, onOpen }: MenuItemViewProps): React
       iconColor="primary"
       size={32}
       badgeCount={quantity}
-      onPress={item.options.length > 0 ? onOpen : () => addLines(venue, [toOrderLine(item, [], 1)])}
+      onPress={item.options.length > 0 ? onOpen : () => addLine(toOrderLine(item, [], 1))}
     />
   );
 }

@@ -10,7 +10,7 @@ import { AppText } from '@/components/visuals/app_text';
 import { Picture } from '@/components/visuals/picture';
 import { RADII } from '@/constants/layout';
 import type { MenuItem, MenuOption, Venue } from '@/generated/api';
-import { useCartActions } from '@/hooks/use_cart_actions';
+import { useMenuCart } from '@/hooks/use_menu_cart';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
 import { MAX_LINE_QUANTITY } from '@/store/cart_slice';
 import { countSelections, toOrderLine } from '@/utils/menu_selection';
@@ -33,7 +33,7 @@ interface ItemSheetProps {
 
 export function ItemSheet({ venue, item, onClose }: ItemSheetProps): ReactElement {
   const formatMoney = useMoneyFormatter();
-  const { addLines } = useCartActions();
+  const { addLine } = useMenuCart(venue, item.id);
   const [quantity, setQuantity] = useState(1);
   const [optionIds, setOptionIds] = useState<string[]>([]);
   const selectedOptions = item.options.filter(({ id }) => optionIds.includes(id));
@@ -41,7 +41,7 @@ export function ItemSheet({ venue, item, onClose }: ItemSheetProps): ReactElemen
   const blocker = findBlocker(item, selectedOptions);
 
   async function addToCart(): Promise<void> {
-    if (await addLines(venue, [line])) onClose();
+    if (await addLine(line)) onClose();
   }
 
   const footer = (

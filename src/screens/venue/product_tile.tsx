@@ -5,18 +5,16 @@ import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/visuals/app_text';
 import { Picture } from '@/components/visuals/picture';
 import { RADII, SPACING, SUBTLE_SHADOW } from '@/constants/layout';
-import { useAppDispatch, useAppSelector } from '@/hooks/use_app_store';
+import { useMenuCart } from '@/hooks/use_menu_cart';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
 import { createThemedStyles } from '@/hooks/use_theme';
-import { getLineKey, lineQuantityChanged, MAX_LINE_QUANTITY, selectItemQuantity } from '@/store/cart_slice';
+import { MAX_LINE_QUANTITY } from '@/store/cart_slice';
 import { AddItemButton, type MenuItemViewProps } from './add_item_button';
 
 export function ProductTile({ venue, item, onOpen }: MenuItemViewProps): ReactElement {
   const styles = useStyles();
-  const dispatch = useAppDispatch();
   const price = useMoneyFormatter()(item.price);
-  const quantity = useAppSelector((state) => selectItemQuantity(state, item.id));
-  const lineKey = getLineKey({ itemId: item.id, optionIds: [] });
+  const { quantity, setQuantity } = useMenuCart(venue, item.id);
 
   return (
     <View>
@@ -41,13 +39,7 @@ export function ProductTile({ venue, item, onOpen }: MenuItemViewProps): ReactEl
       <View style={styles.photoOverlay}>
         {quantity > 0 && item.options.length === 0 ? (
           <View style={styles.stepper}>
-            <Stepper
-              label={item.name}
-              value={quantity}
-              min={0}
-              max={MAX_LINE_QUANTITY}
-              onChange={(qty) => dispatch(lineQuantityChanged({ lineKey, qty }))}
-            />
+            <Stepper label={item.name} value={quantity} min={0} max={MAX_LINE_QUANTITY} onChange={setQuantity} />
           </View>
         ) : (
           <AddItemButton venue={venue} item={item} onOpen={onOpen} />

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { Button } from '@/components/controls/button';
+import { VenueGroupOrderButton } from '@/components/group_orders/venue_group_order_button';
 import { FactsCard, type Fact } from '@/components/layout/facts_card';
 import { Column, Row } from '@/components/layout/stacks';
 import { FriendPicksRail } from '@/components/posts/friend_picks_rail';
@@ -8,6 +9,7 @@ import { AppText } from '@/components/visuals/app_text';
 import { Picture } from '@/components/visuals/picture';
 import { RADII, SPACING } from '@/constants/layout';
 import type { Venue } from '@/generated/api';
+import { GroupCartContext } from '@/hooks/use_menu_cart';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
 import { useNow } from '@/hooks/use_now';
 import { createThemedStyles } from '@/hooks/use_theme';
@@ -41,6 +43,7 @@ export function VenueOverview({ venue, coverHeight }: { venue: Venue; coverHeigh
   const styles = useStyles();
   const now = useNow();
   const formatMoney = useMoneyFormatter();
+  const isGroupMenu = use(GroupCartContext) !== null;
   const [isInfoOpen, setIsInfoOpen] = useState(false);
   return (
     <>
@@ -63,9 +66,11 @@ export function VenueOverview({ venue, coverHeight }: { venue: Venue; coverHeigh
           />
         </Row>
         {venue.description ? <AppText>{venue.description}</AppText> : null}
+        {isGroupMenu && <Notice icon="people" message="Dishes you add here go into the group's cart." />}
         {!venue.isOpen && <Notice icon="moon" message={describeClosure(venue, now)} />}
         <FactsCard facts={listFacts(venue, now, formatMoney)} />
-        <FriendPicksRail filter={{ venueId: venue.id }} />
+        {!isGroupMenu && <VenueGroupOrderButton venueId={venue.id} />}
+        {!isGroupMenu && <FriendPicksRail filter={{ venueId: venue.id }} />}
       </Column>
       {isInfoOpen && <VenueInfoSheet venue={venue} onClose={() => setIsInfoOpen(false)} />}
     </>

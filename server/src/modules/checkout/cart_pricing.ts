@@ -4,6 +4,7 @@ import type { AppContext } from '../../context/app_context.ts';
 import { definePreparedQuery } from '../../db/query_helpers.ts';
 import { ApiError, createFieldError } from '../../http/api_error.ts';
 import { getAddress } from '../addresses/address_service.ts';
+import { planGroupSplit } from '../group_orders/group_split_plan.ts';
 import { calculateCashback } from '../loyalty/loyalty_rules.ts';
 import { menuItems } from '../menus/menu_tables.ts';
 import type { OrderDraft } from '../orders/order_creation.ts';
@@ -95,7 +96,9 @@ export async function priceCart(
     : null;
   const discount = promotion ? calculateDiscount(promotion, subtotal) : 0;
   const total = subtotal - discount + deliveryFee;
-  const splitPlan = cart.split && (await planFriendSplit(context, userId, cart.split));
+  const splitPlan = cart.groupOrderId
+    ? await planGroupSplit(context, userId, cart.groupOrderId, cart)
+    : cart.split && (await planFriendSplit(context, userId, cart.split));
   const shares = splitPlan && divideBill(splitPlan, items, total);
   const amountDue = shares?.[0]?.amount ?? total;
   const walletUsed = calculateWalletUse(amountDue, user.walletBalance, cart.walletAmount);
@@ -115,6 +118,7 @@ export async function priceCart(
     total,
     walletUsed,
     cashbackAmount: calculateCashback(subtotal, discount, user.level),
+    groupOrderId: cart.groupOrderId ?? null,
     splitType: splitPlan?.type ?? null,
     shares,
   };

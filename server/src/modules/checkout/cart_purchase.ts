@@ -1,6 +1,8 @@
 import type { TransactionContext } from '../../context/transaction.ts';
 import { createId } from '../../db/columns.ts';
 import { createFieldError } from '../../http/api_error.ts';
+import { lockGroupOrder } from '../group_orders/group_order_access.ts';
+import { recordGroupActivity } from '../group_orders/group_order_updates.ts';
 import { insertOrder } from '../orders/order_creation.ts';
 import type { Purchase } from '../payments/purchase.ts';
 import { redeemPromotion } from '../promotions/redemption_service.ts';
@@ -14,7 +16,8 @@ export async function prepareCartPurchase(
   orderRequest: OrderRequest,
   requestedAt?: Date,
 ): Promise<Purchase> {
-  const { paymentMethod, expectedTotal } = orderRequest;
+  const { paymentMethod, expectedTotal, groupOrderId } = orderRequest;
+  if (groupOrderId) await lockGroupOrder(transaction, groupOrderId);
   if (orderRequest.split) assertMethodSuitsSplit(paymentMethod);
   const walletAmount = paymentMethod === 'wallet' ? expectedTotal : orderRequest.walletAmount;
   const cart = { ...orderRequest, walletAmount };
@@ -33,6 +36,7 @@ export async function prepareCartPurchase(
       const orderId = createId();
       const order = await insertOrder(transaction, venue, { ...draft, id: orderId, paymentMethod: method });
       if (promotion) await redeemPromotion(transaction, { promotionId: promotion.id, userId, orderId });
+      if (groupOrderId) await recordGroupActivity(transaction, groupOrderId, { status: 'ordered', orderId });
       await requestShares(transaction, order);
       return orderId;
     },

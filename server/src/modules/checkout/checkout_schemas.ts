@@ -7,10 +7,10 @@ import { paymentMethodSchema, paymentSchema } from '../payments/payment_schemas.
 import { promoCodeSchema } from '../promotions/promotion_schemas.ts';
 import { participantIdsSchema, splitRequestSchema } from '../splits/split_schemas.ts';
 
-const MAX_LINE_COUNT = 100;
-const MAX_LINE_QUANTITY = 99;
+export const MAX_LINE_COUNT = 100;
+export const MAX_LINE_QUANTITY = 99;
 
-const cartLineSchema = z.object({
+export const cartLineSchema = z.object({
   itemId: idSchema,
   qty: z.int().min(1).max(MAX_LINE_QUANTITY),
   optionIds: z.array(optionIdSchema).max(MAX_OPTION_COUNT).optional(),
@@ -36,6 +36,7 @@ export const cartSchema = z.object({
   scheduledFor: instantInputSchema.optional(),
   promoCode: promoCodeSchema.optional(),
   split: splitRequestSchema.optional(),
+  groupOrderId: idSchema.optional().describe('Checks out a locked group order, whose lines `items` must repeat'),
   walletAmount: paymentChoiceSchema.shape.walletAmount,
   kitchenNote: createTextSchema(500).optional(),
   courierNote: createTextSchema(500).optional(),

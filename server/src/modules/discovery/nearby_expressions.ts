@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { matchWithinRadius, measureDistance, toEarthPoint } from '../../db/geography.ts';
 import { venues } from '../venues/venue_tables.ts';
 
-const NEARBY_RADIUS_METERS = 10_000;
+export const NEARBY_RADIUS_METERS = 10_000;
 
 // As a subquery the origin is computed once, instead of once for every row.
 const origin = sql`(select ${toEarthPoint(sql.placeholder('lat'), sql.placeholder('lng'))})`;

@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context/app_context.ts';
 import { publishEvent } from '../../realtime/events.ts';
 import { listCourierIdsNear } from '../couriers/courier_status_service.ts';
+import { announceGroupOrder } from '../group_orders/group_order_updates.ts';
 import { isReleasedToVenue } from './order_access.ts';
 import { courierJobsChangedEvent, orderStatusEvent } from './order_events.ts';
 import {
@@ -22,6 +23,7 @@ export async function announceOrder(
   const recipientIds = [...customerIds, ...staffIds];
   if (order.courierId) recipientIds.push(order.courierId);
   await publishEvent(context, orderStatusEvent, recipientIds, { orderId: order.id, status: order.status });
+  if (order.groupOrderId) await announceGroupOrder(context, order.groupOrderId);
   await notifyOrderCustomers(context, order, customerIds);
   await notifyOrderStaff(context, order, staffIds);
   await notifyAssignedCourier(context, order);

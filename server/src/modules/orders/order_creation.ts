@@ -28,6 +28,7 @@ export type OrderDraft = Pick<
   | 'walletUsed'
   | 'cashbackAmount'
   | 'splitType'
+  | 'groupOrderId'
 > & {
   /** The organiser's share comes first. */
   shares?: ShareAmount[];

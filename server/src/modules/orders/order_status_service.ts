@@ -5,6 +5,7 @@ import type { Actor } from '../../context/caller.ts';
 import { runTransaction, type TransactionContext } from '../../context/transaction.ts';
 import { getOnlyRow } from '../../db/query_helpers.ts';
 import { ApiError, createFieldError } from '../../http/api_error.ts';
+import { recordGroupActivity } from '../group_orders/group_order_updates.ts';
 import { rewardCompletedOrder } from '../loyalty/loyalty_service.ts';
 import { recordAgentAction } from '../moderation/audit_service.ts';
 import { markCashCollected } from '../payments/payment_service.ts';
@@ -66,6 +67,11 @@ async function getChangedColumns(
   return columns;
 }
 
+async function abortSplit(transaction: TransactionContext, { id, groupOrderId }: OrderRow): Promise<void> {
+  await expireRequestedShares(transaction, id);
+  if (groupOrderId) await recordGroupActivity(transaction, groupOrderId, { status: 'open' });
+}
+
 /** Changes the status of a locked order, together with the rewards or refunds that follow from it. */
 export async function applyStatusChange(
   transaction: TransactionContext,
@@ -89,7 +95,7 @@ export async function applyStatusChange(
     await rewardCompletedOrder(transaction, order);
   }
   if (isAborted(order.status)) {
-    if (record.order.status === 'awaiting_split') await expireRequestedShares(transaction, order.id);
+    if (record.order.status === 'awaiting_split') await abortSplit(transaction, order);
     await releasePromotion(transaction, order.id);
     await refundOrder(transaction, order.id);
   }

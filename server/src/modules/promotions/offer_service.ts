@@ -1,4 +1,7 @@
+import { getDistance } from 'geolib';
 import type { AppContext } from '../../context/app_context.ts';
+import type { Position } from '../../http/common_schemas.ts';
+import { NEARBY_RADIUS_METERS } from '../discovery/nearby_expressions.ts';
 import { getNextLevel } from '../loyalty/loyalty_rules.ts';
 import { getUserRow } from '../users/user_queries.ts';
 import type { UserRow } from '../users/user_tables.ts';
@@ -11,15 +14,23 @@ function toCustomer({ clock, config }: AppContext, user: UserRow): PromotionCust
   return { level: user.level, isStudent: isEligibleStudent(user, clock.getNow(), config.timeZone) };
 }
 
-async function listUsablePromotions(context: AppContext, user: UserRow): Promise<Promotion[]> {
+async function listUsablePromotions(context: AppContext, user: UserRow): Promise<PromotionRecord[]> {
   const customer = toCustomer(context, user);
   const now = context.clock.getNow();
   const records = await listPromotionRecords(context, { filter: 'running', userId: user.id });
   return records.filter((promotion) => !findCustomerRefusal(promotion, customer, now));
 }
 
-export async function listOfferedPromotions(context: AppContext, userId: string): Promise<Promotion[]> {
-  return listUsablePromotions(context, await getUserRow(context, userId));
+export async function listOfferedPromotions(
+  context: AppContext,
+  userId: string,
+  { lat, lng }: Partial<Position>,
+): Promise<Promotion[]> {
+  const usablePromotions = await listUsablePromotions(context, await getUserRow(context, userId));
+  if (lat === undefined || lng === undefined) return usablePromotions;
+  return usablePromotions.filter(
+    ({ venuePosition }) => !venuePosition || getDistance(venuePosition, { lat, lng }) <= NEARBY_RADIUS_METERS,
+  );
 }
 
 export async function listNextLevelPromotions(context: AppContext, userId: string): Promise<Promotion[]> {

@@ -3,11 +3,13 @@ import type { AppContext } from '../../context/app_context.ts';
 import type { TransactionContext } from '../../context/transaction.ts';
 import { definePreparedQueryVariants } from '../../db/query_helpers.ts';
 import { createNotFoundError } from '../../http/api_error.ts';
+import type { Position } from '../../http/common_schemas.ts';
 import { venues } from '../venues/venue_tables.ts';
 import { promotionRedemptions, promotions, type PromotionRow } from './promotion_tables.ts';
 
 export interface PromotionRecord extends PromotionRow {
   venueName: string | null;
+  venuePosition: Position | null;
   /** The uses by the user for whom the record was read. */
   ownRedemptionCount: number;
 }
@@ -40,6 +42,7 @@ const prepareRecordQuery = definePreparedQueryVariants((database, filter: Promot
     .select({
       ...getTableColumns(promotions),
       venueName: venues.name,
+      venuePosition: { lat: venues.lat, lng: venues.lng },
       ownRedemptionCount: sql<number>`(select count(*)::int from ${promotionRedemptions} where ${isOwnRedemption})`,
     })
     .from(promotions)

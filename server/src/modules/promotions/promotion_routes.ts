@@ -1,4 +1,4 @@
-import { idParamsSchema } from '../../http/common_schemas.ts';
+import { idParamsSchema, positionQuerySchema } from '../../http/common_schemas.ts';
 import { createPageSchema, pageQuerySchema, toSinglePage } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { listNextLevelPromotions, listOfferedPromotions } from './offer_service.ts';
@@ -10,10 +10,11 @@ export const promotionRoutes = [
     method: 'get',
     path: '/promotions',
     operationId: 'listPromotions',
-    summary: 'List the promotions that are on offer to the caller',
+    summary: 'List the promotions on offer to the caller; with a position, without those of distant venues',
     access: 'user',
+    query: positionQuerySchema.partial(),
     result: createPageSchema(promotionSchema),
-    handler: async ({ context, caller }) => toSinglePage(await listOfferedPromotions(context, caller.id)),
+    handler: async ({ context, caller, query }) => toSinglePage(await listOfferedPromotions(context, caller.id, query)),
   }),
   defineRoute({
     method: 'get',

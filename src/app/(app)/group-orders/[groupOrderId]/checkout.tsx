@@ -1,0 +1,1 @@
+export { GroupCheckoutScreen as default } from '@/screens/checkout/group_checkout_screen';

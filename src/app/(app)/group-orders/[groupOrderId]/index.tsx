@@ -1,0 +1,1 @@
+export { GroupOrderScreen as default } from '@/screens/group_order/group_order_screen';

@@ -1,0 +1,1 @@
+export { GroupMenuScreen as default } from '@/screens/venue/group_menu_screen';

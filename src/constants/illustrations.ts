@@ -48,6 +48,7 @@ export const ILLUSTRATIONS = {
   stuffedFlatbread: require('../../assets/illustrations/stuffed_flatbread.webp'),
   sushi: require('../../assets/illustrations/sushi.webp'),
   taco: require('../../assets/illustrations/taco.webp'),
+  triangularFlag: require('../../assets/illustrations/triangular_flag.webp'),
   worldMap: require('../../assets/illustrations/world_map.webp'),
   wrappedGift: require('../../assets/illustrations/wrapped_gift.webp'),
 } satisfies Record<string, number>;

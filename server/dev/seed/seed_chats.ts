@@ -82,9 +82,9 @@ async function seedMissedCallChat(context: ChatSeedContext): Promise<void> {
 }
 
 async function seedDinnerGroup(context: ChatSeedContext, venue: SeededVenue): Promise<void> {
-  await sendLines(context, await openRoom(context, ['friend', 'priya', 'kenji'], 'Friday dinner club'), [
+  await sendLines(context, await openRoom(context, ['friend', 'priya', 'amara'], 'Friday dinner club'), [
     ['customer', "It's Friday. Who's hungry?"],
-    ['kenji', 'Always'],
+    ['amara', 'Always'],
     ['priya', { card: { type: 'venue', id: venue.id } }],
     ['priya', "I've been thinking about this all week"],
     ['customer', 'Yes! Mine at 7?'],

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { expect, it } from 'vitest';
 import { getBody } from '../support/api_client.ts';
-import { advanceOrder, createScenario, placeOrder, requestStatus } from '../support/order_factories.ts';
+import { advanceOrder, createScenario, placeOrder } from '../support/order_factories.ts';
 import { startTestServer } from '../support/test_server.ts';
 import { createUser, signIn } from '../support/user_factories.ts';
 
@@ -117,7 +117,7 @@ it('audits a refund', async () => {
 it("audits an agent's cancellation, but not the customer's", async () => {
   const scenario = await createScenario(server);
   await getBody(scenario.customer.post(`/orders/${(await placeOrder(scenario)).id}/cancel`));
-  await getBody(requestStatus(agent, await placeOrder(scenario), 'cancelled', { reason: 'Venue closed' }));
+  await getBody(agent.post(`/orders/${(await placeOrder(scenario)).id}/cancel`, { reason: 'Venue closed' }));
   expect(await listAuditRecords(scenario.customer)).toMatchObject([
     { action: 'order_cancelled', reason: 'Venue closed' },
   ]);

@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import type { IconName } from '@/components/visuals/icon';
 import { useCountUnreadMessagesQuery } from '@/generated/api';
 import { useFriendRequestCount } from '@/hooks/use_friend_request_count';
+import { useLayout } from '@/hooks/use_layout';
 
 export interface NavigationItem {
   label: string;
@@ -16,6 +17,7 @@ export interface NavigationItem {
 export function useNavigationItems(): NavigationItem[] {
   const unreadMessageCount = useCountUnreadMessagesQuery().data?.unreadCount ?? 0;
   const requestCount = useFriendRequestCount();
+  const { isTablet } = useLayout();
   return [
     { kind: 'tab', label: 'Home', href: '/', icon: 'home-outline', activeIcon: 'home' },
     {
@@ -24,7 +26,8 @@ export function useNavigationItems(): NavigationItem[] {
       href: '/social',
       icon: 'people-outline',
       activeIcon: 'people',
-      badgeCount: requestCount,
+      // Without the sidebar, Chats is reached through Social.
+      badgeCount: requestCount + (isTablet ? 0 : unreadMessageCount),
     },
     { kind: 'action', label: 'New post', href: '/new-post', icon: 'add-circle-outline', activeIcon: 'add-circle' },
     { kind: 'tab', label: 'Map', href: '/map', icon: 'map-outline', activeIcon: 'map' },

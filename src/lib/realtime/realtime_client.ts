@@ -22,6 +22,7 @@ interface RealtimeHandlers {
 /** Holds the device's one socket. It reconnects with backoff, and queues outgoing events while it is down. */
 export class RealtimeClient {
   private socket: ReconnectingWebSocket | undefined;
+  private token: string | undefined;
   private heartbeatTimer: ReturnType<typeof setInterval> | undefined;
   private isAwaitingHeartbeat = false;
 
@@ -50,6 +51,7 @@ export class RealtimeClient {
       if (code === CLOSE_CODE_SIGNED_OUT) this.handlers.onSignedOut();
     };
     this.socket = socket;
+    this.token = token;
     this.heartbeatTimer = setInterval(() => this.checkHeartbeat(), HEARTBEAT_INTERVAL_MS);
   }
 
@@ -57,11 +59,16 @@ export class RealtimeClient {
     clearInterval(this.heartbeatTimer);
     this.socket?.close();
     this.socket = undefined;
+    this.token = undefined;
   }
 
   /** Skips the backoff delay, for when the network or the app has just come back. */
   reconnectIfClosed(): void {
-    if (!this.isOpen()) this.socket?.reconnect();
+    if (!this.socket || !this.token || this.isOpen()) return;
+    // partysocket's `reconnect` does nothing while it waits out a delay, so a new socket takes over the queue.
+    const queuedFrames = this.socket.drainQueuedMessages();
+    this.openSocket(this.token);
+    for (const frame of queuedFrames) this.socket.send(frame);
   }
 
   sendEvent(event: ClientEvent): void {

@@ -11,21 +11,22 @@ import { RoomView } from './room_view';
 export function ChatScreen(): ReactElement {
   const { roomId } = useLocalSearchParams<{ roomId?: string }>();
   const { isDesktop } = useLayout();
-  if (!roomId && !isDesktop) return <RoomList />;
   return (
     <Row gap="none" align="stretch" isFlexible>
-      {isDesktop && (
+      {(isDesktop || !roomId) && (
         <SidePane side="start">
           <RoomList selectedRoomId={roomId} />
         </SidePane>
       )}
-      <Column isFlexible>
-        {roomId ? (
-          <RoomView roomId={roomId} />
-        ) : (
-          <EmptyState illustration="plate" title="What's for dinner?" hint="Choose a chat, or start a new one." />
-        )}
-      </Column>
+      {(isDesktop || roomId !== undefined) && (
+        <Column isFlexible>
+          {roomId ? (
+            <RoomView roomId={roomId} />
+          ) : (
+            <EmptyState illustration="plate" title="What's for dinner?" hint="Choose a chat, or start a new one." />
+          )}
+        </Column>
+      )}
     </Row>
   );
 }

@@ -56,7 +56,7 @@ function GroupDetails({ room }: { room: Room }): ReactElement {
       <Section title={formatCount(room.members.length, 'member')}>
         <PersonRow person={account} subtitle="You" />
         {listOtherMembers(room, account.id).map((member) => (
-          <PersonRow key={member.id} person={member} onPress={() => router.push(`/users/${member.id}` as never)} />
+          <PersonRow key={member.id} person={member} onPress={() => router.push(`/users/${member.id}`)} />
         ))}
       </Section>
       {openSheet === 'rename' && <RenameGroupSheet room={room} onClose={() => setOpenSheet(null)} />}

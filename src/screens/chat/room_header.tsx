@@ -50,7 +50,7 @@ function RoomIdentity({ room }: { room: Room }): ReactElement {
         label={friend ? `${title}, view profile` : `${title}, group details`}
         feedback="dim"
         style={styles.identity}
-        onPress={() => router.push(friend ? (`/users/${friend.id}` as never) : `/chats/${room.id}/details`)}
+        onPress={() => router.push(friend ? `/users/${friend.id}` : `/chats/${room.id}/details`)}
       >
         {identity}
       </Touchable>

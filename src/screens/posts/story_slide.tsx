@@ -13,6 +13,7 @@ import { PostDetails } from './post_details';
 import { PostHeading } from './post_heading';
 import { StoryMedia } from './story_media';
 import { StoryProgress } from './story_progress';
+import { StoryReplyField } from './story_reply_field';
 import { StoryTouchAreas } from './story_touch_areas';
 import { StoryViewsSheet } from './story_views_sheet';
 
@@ -42,6 +43,7 @@ export function StorySlide({
   // A finger, a dialog or a sheet suspends playback for as long as it is there.
   const [isSuspended, setIsSuspended] = useState(false);
   const [areViewsOpen, setAreViewsOpen] = useState(false);
+  const [isReplying, setIsReplying] = useState(false);
   const [hasMediaFailed, setHasMediaFailed] = useState(false);
 
   const header = (
@@ -65,7 +67,9 @@ export function StorySlide({
   const footer = (
     <>
       <PostDetails post={story} hasMediaFailed={hasMediaFailed} />
-      {story.viewCount !== null && (
+      {story.viewCount === null ? (
+        <StoryReplyField story={story} onComposingChange={setIsReplying} />
+      ) : (
         <Row>
           <Chip icon="eye-outline" label={`Seen by ${story.viewCount}`} onPress={() => setAreViewsOpen(true)} />
         </Row>
@@ -78,7 +82,7 @@ export function StorySlide({
       <StoryMedia
         media={story.media}
         progress={progress}
-        isPaused={isPaused || isSuspended || areViewsOpen || !isFocused || !isAppActive}
+        isPaused={isPaused || isSuspended || areViewsOpen || isReplying || !isFocused || !isAppActive}
         onEnd={() => onStep(1)}
         onError={() => setHasMediaFailed(true)}
       />

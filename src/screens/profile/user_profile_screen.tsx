@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/controls/button';
 import { Screen } from '@/components/layout/screen';
 import { FriendAction } from '@/components/people/friend_action';
 import { EmptyState } from '@/components/states/empty_state';
@@ -9,6 +10,7 @@ import { ScreenSkeleton } from '@/components/states/skeleton';
 import { LEVEL_NAMES } from '@/components/visuals/level_badge';
 import { useGetProfileQuery, type Profile } from '@/generated/api';
 import { useAccount } from '@/hooks/use_account';
+import { useChatOpener } from '@/hooks/use_chat_opener';
 import { getFirstName } from '@/utils/text';
 import { OwnProfileScreen } from './own_profile_screen';
 import { ProfileGallery } from './profile_gallery';
@@ -16,6 +18,7 @@ import { ProfileOptions } from './profile_options';
 import { ProfileSummary } from './profile_summary';
 
 function UserProfile({ profile }: { profile: Profile }): ReactElement {
+  const { openDirectChat, isOpening } = useChatOpener();
   const firstName = getFirstName(profile.name);
   const statistics = [
     { label: 'Posts', value: profile.postCount },
@@ -41,6 +44,9 @@ function UserProfile({ profile }: { profile: Profile }): ReactElement {
         <Notice icon="person-add" message={`${firstName} wants to be your friend`} />
       )}
       {profile.relationship === 'outgoing' && <Notice tone="neutral" icon="time" message="Friend request sent" />}
+      {profile.relationship === 'friend' && (
+        <Button label="Message" icon="chatbubble" isBusy={isOpening} onPress={() => openDirectChat(profile.id)} />
+      )}
       <FriendAction person={profile} />
     </ProfileGallery>
   );

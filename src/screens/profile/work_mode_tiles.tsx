@@ -21,6 +21,14 @@ const WORK_MODES: (Omit<GradientTileProps, 'onPress'> & { role: Role; href: Href
     gradient: 'mint',
     illustration: 'motorScooter',
   },
+  {
+    role: 'agent',
+    href: '/agent',
+    title: 'Agent mode',
+    description: 'Tickets, refunds and reports',
+    gradient: 'sky',
+    illustration: 'headphone',
+  },
 ];
 
 export function WorkModeTiles(): ReactElement | null {

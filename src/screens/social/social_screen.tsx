@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ChatsButton } from '@/components/chat/chats_button';
 import type { Choice } from '@/components/controls/choice';
 import { RoundButton } from '@/components/controls/round_button';
 import { UnderlineTabs } from '@/components/controls/underline_tabs';
@@ -24,7 +25,12 @@ export function SocialScreen(): ReactElement {
   return (
     <TabScreen
       title="Social"
-      actions={<RoundButton icon="search" label="Find people" onPress={() => router.push('/people')} />}
+      actions={
+        <>
+          <RoundButton icon="search" label="Find people" onPress={() => router.push('/people')} />
+          <ChatsButton />
+        </>
+      }
     >
       <StoriesBar />
       <UnderlineTabs

@@ -1,0 +1,1 @@
+export { AgentOrderScreen as default } from '@/screens/agent/agent_order_screen';

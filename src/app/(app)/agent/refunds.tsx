@@ -1,0 +1,1 @@
+export { FailingRefundsScreen as default } from '@/screens/agent/failing_refunds_screen';

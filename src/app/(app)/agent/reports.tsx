@@ -1,0 +1,1 @@
+export { ReportQueueScreen as default } from '@/screens/agent/report_queue_screen';

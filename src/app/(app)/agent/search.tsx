@@ -1,0 +1,1 @@
+export { AgentSearchScreen as default } from '@/screens/agent/agent_search_screen';

@@ -31,7 +31,7 @@ export function StoryMessageCard({ id }: { id: string }): ReactElement {
           }
           title={`Reply to ${author.id === accountId ? 'your' : `${getFirstName(author.name)}'s`} story`}
           subtitle={caption}
-          onPress={() => router.push(`/stories/${author.id}?storyId=${id}`)}
+          onPress={() => router.push(`/stories/${author.id}?postId=${id}`)}
         />
       )}
     </CardQueryView>

@@ -38,7 +38,7 @@ test('acceptance check 5: a time 10 minutes ahead is refused with the 30-minute 
   await openCheckoutWithItem(page);
 
   await getButton(page, /^When/).click();
-  await page.getByLabel('Type an exact time').fill('12:10 pm');
+  await page.getByLabel('Or type an exact time').fill('12:10 pm');
   await getButton(page, /^Schedule for/).click();
 
   await expect(getText(page, 'Choose a time at least 30 minutes from now.')).toBeVisible();

@@ -3,6 +3,8 @@ import { differenceInSeconds } from 'date-fns';
 import { and, arrayContains, eq, inArray, lte } from 'drizzle-orm';
 import type { AppContext } from '../src/context/app_context.ts';
 import type { Actor } from '../src/context/caller.ts';
+import { decideBooking } from '../src/modules/bookings/booking_status_service.ts';
+import { bookings } from '../src/modules/bookings/booking_tables.ts';
 import { reportCourierPosition } from '../src/modules/couriers/courier_position_service.ts';
 import { setCourierStatus } from '../src/modules/couriers/courier_status_service.ts';
 import { assignOrder } from '../src/modules/couriers/job_assignment_service.ts';
@@ -56,6 +58,15 @@ async function advanceDelivery(
   });
 }
 
+async function confirmBookings(context: AppContext, staff: Actor): Promise<void> {
+  const requests = await context.database
+    .select({ id: bookings.id })
+    .from(bookings)
+    .innerJoin(venues, eq(venues.id, bookings.venueId))
+    .where(and(arrayContains(venues.staffIds, [staff.id]), eq(bookings.status, 'requested')));
+  for (const { id } of requests) await decideBooking(context, staff, id, { status: 'confirmed' });
+}
+
 export async function simulateWorkers(context: AppContext): Promise<void> {
   const { database, clock } = context;
   const workerSubjects = SIMULATED_WORKERS.map(({ googleSubject }) => googleSubject);
@@ -64,6 +75,7 @@ export async function simulateWorkers(context: AppContext): Promise<void> {
   const couriers = workers.filter(({ roles }) => roles.includes('courier'));
   if (!staff) return;
 
+  await confirmBookings(context, staff);
   const simulatedOrders = await database
     .select({ id: orders.id })
     .from(orders)

@@ -102,6 +102,20 @@ const injectedRtkApi = api
         }),
         providesTags: ["admin"],
       }),
+      listRoleHolders: build.query<
+        ListRoleHoldersApiResponse,
+        ListRoleHoldersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/users`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ["admin"],
+      }),
       listVenueStaff: build.query<
         ListVenueStaffApiResponse,
         ListVenueStaffApiArg
@@ -1171,6 +1185,12 @@ const injectedRtkApi = api
         }),
         providesTags: ["promotions"],
       }),
+      getPromotion: build.query<GetPromotionApiResponse, GetPromotionApiArg>({
+        query: (queryArg) => ({
+          url: `/promotions/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["promotions"],
+      }),
       updatePromotion: build.mutation<
         UpdatePromotionApiResponse,
         UpdatePromotionApiArg
@@ -1603,6 +1623,15 @@ export type ListAdminVenuesApiResponse = /** status 200 Success */ {
   nextCursor: string | null;
 };
 export type ListAdminVenuesApiArg = {
+  cursor?: string;
+  limit?: number;
+  query?: string;
+};
+export type ListRoleHoldersApiResponse = /** status 200 Success */ {
+  items: RoleHolder[];
+  nextCursor: string | null;
+};
+export type ListRoleHoldersApiArg = {
   cursor?: string;
   limit?: number;
   query?: string;
@@ -2466,6 +2495,11 @@ export type ListAllPromotionsApiArg = {
   cursor?: string;
   limit?: number;
 };
+export type GetPromotionApiResponse =
+  /** status 200 Success */ ManagedPromotion;
+export type GetPromotionApiArg = {
+  id: string;
+};
 export type UpdatePromotionApiResponse =
   /** status 200 Success */ ManagedPromotion;
 export type UpdatePromotionApiArg = {
@@ -3235,6 +3269,13 @@ export type AdminVenue = {
   staffCount: number;
 };
 export type Role = "staff" | "courier" | "agent" | "admin";
+export type RoleHolder = {
+  id: string;
+  name: string;
+  username: string;
+  avatarUrl: string | null;
+  roles: Role[];
+};
 export type Level = "silver" | "gold" | "platinum";
 export type User = {
   id: string;
@@ -4140,6 +4181,7 @@ export const {
   useDeleteAddressMutation,
   useGetAdminOverviewQuery,
   useListAdminVenuesQuery,
+  useListRoleHoldersQuery,
   useListVenueStaffQuery,
   useAddVenueStaffMutation,
   useRemoveVenueStaffMutation,
@@ -4247,6 +4289,7 @@ export const {
   useCreatePromotionMutation,
   useListNextLevelPromotionsQuery,
   useListAllPromotionsQuery,
+  useGetPromotionQuery,
   useUpdatePromotionMutation,
   useCreateReferralMutation,
   useListOrderPaymentsQuery,

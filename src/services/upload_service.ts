@@ -2,7 +2,7 @@ import type { Media, MediaPurpose } from '@/generated/api';
 import { createUploadConfig, type ProgressListener } from '@/lib/http/file_upload';
 import type { AppThunk } from '@/store/app_store';
 
-function uploadFile(url: string, uri: string, onProgress?: ProgressListener): AppThunk<Media> {
+export function uploadFile<Result>(url: string, uri: string, onProgress?: ProgressListener): AppThunk<Result> {
   return async (_dispatch, _getState, { httpClient }) => {
     const result = await httpClient.sendRequest({
       url,
@@ -10,7 +10,7 @@ function uploadFile(url: string, uri: string, onProgress?: ProgressListener): Ap
       ...(await createUploadConfig(uri, onProgress)),
     });
     if ('error' in result) throw result.error;
-    return result.data as Media;
+    return result.data as Result;
   };
 }
 

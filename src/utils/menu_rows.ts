@@ -1,7 +1,7 @@
 import type { MenuItem } from '@/generated/api';
 
 export type MenuRow =
-  { kind: 'category'; id: string; category: string } | { kind: 'items'; id: string; items: MenuItem[] };
+  { kind: 'category'; id: string; category: string } | { kind: 'items'; id: string; items: [MenuItem, ...MenuItem[]] };
 
 function toSearchText(text: string): string {
   return text

@@ -11,9 +11,9 @@ export interface Fact {
   value: string;
 }
 
-export function FactsCard({ facts }: { facts: Fact[] }): ReactElement {
+export function FactRows({ facts }: { facts: Fact[] }): ReactElement {
   return (
-    <Card>
+    <>
       {facts.map(({ icon, label, value }) => (
         <Row key={label}>
           <Icon name={icon} size={18} color="primary" />
@@ -25,6 +25,14 @@ export function FactsCard({ facts }: { facts: Fact[] }): ReactElement {
           </AppText>
         </Row>
       ))}
+    </>
+  );
+}
+
+export function FactsCard({ facts }: { facts: Fact[] }): ReactElement {
+  return (
+    <Card>
+      <FactRows facts={facts} />
     </Card>
   );
 }

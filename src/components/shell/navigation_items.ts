@@ -41,6 +41,7 @@ export function useNavigationItems(): NavigationItem[] {
       badgeCount: unreadMessageCount,
     },
     { kind: 'link', label: 'Orders', href: '/orders', icon: 'receipt-outline', activeIcon: 'receipt' },
+    { kind: 'link', label: 'Bookings', href: '/bookings', icon: 'calendar-outline', activeIcon: 'calendar' },
     { kind: 'link', label: 'Profile', href: '/profile', icon: 'person-outline', activeIcon: 'person' },
   ];
 }

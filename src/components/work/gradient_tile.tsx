@@ -12,7 +12,8 @@ import type { GradientName } from '@/constants/theme';
 
 export interface GradientTileProps {
   title: string;
-  description: string;
+  /** Without one the tile is small enough for three in a row on a phone. */
+  description?: string;
   gradient: GradientName;
   illustration: IllustrationName;
   badgeCount?: number;
@@ -29,15 +30,19 @@ export function GradientTile({
   onPress,
 }: GradientTileProps): ReactElement {
   return (
-    <Touchable label={`${title}, ${description}`} style={styles.target} onPress={onPress}>
-      <GradientView gradient={gradient} style={styles.tile}>
+    <Touchable
+      label={[title, description, badgeCount].filter(Boolean).join(', ')}
+      style={[styles.target, !description && styles.smallTarget]}
+      onPress={onPress}
+    >
+      <GradientView gradient={gradient} style={[styles.tile, !description && styles.smallTile]}>
         <Row align="flex-start" justify="space-between">
-          <Illustration name={illustration} size={36} />
+          <Illustration name={illustration} size={description ? 36 : 28} />
           <CountBadge count={badgeCount} />
         </Row>
         <Column gap="xxs">
           <AppText variant="rowTitle">{title}</AppText>
-          <AppText variant="caption">{description}</AppText>
+          {description ? <AppText variant="caption">{description}</AppText> : null}
         </Column>
       </GradientView>
     </Touchable>
@@ -54,5 +59,7 @@ export function TileGrid({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   target: { flexGrow: 1, flexBasis: 136, borderRadius: RADII.sheet },
+  smallTarget: { flexBasis: 84 },
+  smallTile: { gap: SPACING.xs, padding: SPACING.md },
   tile: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.sheet },
 });

@@ -28,6 +28,10 @@ export function formatTime(instant: Instant, timeZone?: string): string {
   });
 }
 
+export function getHourOfDay(instant: Instant, timeZone: string): number {
+  return parseInt(formatInstant(instant, { hour: 'numeric', hourCycle: 'h23', timeZone }, 'en-GB'), 10);
+}
+
 /** The calendar date of `instant` as `YYYY-MM-DD`. */
 export function toCalendarDate(instant: Instant, timeZone?: string): string {
   const options = { year: 'numeric', month: '2-digit', day: '2-digit', timeZone } as const;

@@ -2,8 +2,8 @@ import { tz } from '@date-fns/tz';
 import { parseISO } from 'date-fns';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/controls/button';
-import { ChipGroup } from '@/components/controls/chip_group';
 import { DateStrip } from '@/components/controls/date_strip';
+import { TimeGrid } from '@/components/controls/time_grid';
 import { TextField } from '@/components/forms/text_field';
 import { Sheet } from '@/components/overlays/sheet';
 import { SettingsGroup } from '@/components/rows/settings_group';
@@ -13,7 +13,7 @@ import { QueryView } from '@/components/states/query_view';
 import { RowsSkeleton } from '@/components/states/skeleton';
 import { useListOrderSlotsQuery, type Venue } from '@/generated/api';
 import { useNow } from '@/hooks/use_now';
-import { formatTime, formatTimeOfDay, toCalendarDate } from '@/lib/format/date_format';
+import { formatTimeOfDay, toCalendarDate } from '@/lib/format/date_format';
 import { parseTimeOfDay } from '@/utils/time_of_day';
 import type { CheckoutSource } from './use_checkout_source';
 
@@ -37,9 +37,7 @@ export function ScheduleSheet({ venue, source, onClose }: ScheduleSheetProps): R
   );
   const dates = [...new Set(slots.map((slot) => slot.date))];
   const date = dates.find((candidate) => candidate === chosenDate) ?? dates[0] ?? today;
-  const timeChoices = slots
-    .filter((slot) => slot.date === date)
-    .map(({ instant }) => ({ value: instant, label: formatTime(instant, timeZone) }));
+  const instants = slots.filter((slot) => slot.date === date).map(({ instant }) => instant);
   const exactTime = parseTimeOfDay(typedTime);
 
   function chooseTime(instant: string | null): void {
@@ -77,15 +75,15 @@ export function ScheduleSheet({ venue, source, onClose }: ScheduleSheetProps): R
           ) : (
             <>
               <DateStrip dates={dates} today={today} value={date} onChange={setChosenDate} />
+              <TimeGrid instants={instants} timeZone={timeZone} value={scheduledFor} onChange={chooseTime} />
               <TextField
-                label="Type an exact time, or pick one below"
+                label="Or type an exact time"
                 placeholder={formatTimeOfDay('18:40')}
                 autoCapitalize="none"
                 value={typedTime}
                 onChangeText={setTypedTime}
                 onSubmitEditing={chooseExactTime}
               />
-              <ChipGroup label="Time" choices={timeChoices} value={scheduledFor} onChange={chooseTime} />
             </>
           )
         }

@@ -11,6 +11,7 @@ export function AccountLinks(): ReactElement {
   return (
     <Card style={styles.card}>
       <AccountLink icon="receipt-outline" title="Orders" onPress={() => router.push('/orders')} />
+      <AccountLink icon="calendar-outline" title="Bookings" onPress={() => router.push('/bookings')} />
       <AccountLink icon="location-outline" title="Addresses" onPress={() => router.push('/addresses')} />
       <AccountLink icon="headset-outline" title="Support" onPress={openSupportChat} />
     </Card>

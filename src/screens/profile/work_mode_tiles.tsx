@@ -29,6 +29,14 @@ const WORK_MODES: (Omit<GradientTileProps, 'onPress'> & { role: Role; href: Href
     gradient: 'sky',
     illustration: 'headphone',
   },
+  {
+    role: 'admin',
+    href: '/admin',
+    title: 'Admin mode',
+    description: 'Venues, roles and promotions',
+    gradient: 'lilac',
+    illustration: 'convenienceStore',
+  },
 ];
 
 export function WorkModeTiles(): ReactElement | null {

@@ -7,6 +7,7 @@ import { WorkBanner } from '@/components/work/work_banner';
 import { useListVenueOrdersQuery, type StaffVenue } from '@/generated/api';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
 import { OrderBoard } from './order_board';
+import { VenueShortcuts } from './venue_shortcuts';
 
 export function VenueDashboard({ venue }: { venue: StaffVenue }): ReactElement {
   const formatMoney = useMoneyFormatter();
@@ -22,6 +23,7 @@ export function VenueDashboard({ venue }: { venue: StaffVenue }): ReactElement {
           { label: 'Sales today', value: formatMoney(venue.today.sales) },
         ]}
       />
+      <VenueShortcuts venueId={venue.id} />
       <PushPrompt benefit="Hear about new orders when Tuckin is closed." isPersistent />
       <QueryView query={orderQuery} skeleton={<RowsSkeleton />}>
         {({ items }) => <OrderBoard orders={items} />}

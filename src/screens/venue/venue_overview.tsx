@@ -1,4 +1,5 @@
 import { use, useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
 import { Button } from '@/components/controls/button';
 import { VenueGroupOrderButton } from '@/components/group_orders/venue_group_order_button';
 import { FactsCard, type Fact } from '@/components/layout/facts_card';
@@ -71,6 +72,15 @@ export function VenueOverview({ venue, coverHeight }: { venue: Venue; coverHeigh
         <FactsCard facts={listFacts(venue, now, formatMoney)} />
         {!isGroupMenu && <VenueGroupOrderButton venueId={venue.id} />}
         {!isGroupMenu && <FriendPicksRail filter={{ venueId: venue.id }} />}
+        {venue.acceptsBookings && (
+          <Button
+            label="Book a table"
+            detail={venue.tableDiscountPct > 0 ? `${venue.tableDiscountPct}% off` : undefined}
+            icon="calendar"
+            variant="tonal"
+            onPress={() => router.push(`/venues/${venue.id}/book`)}
+          />
+        )}
       </Column>
       {isInfoOpen && <VenueInfoSheet venue={venue} onClose={() => setIsInfoOpen(false)} />}
     </>

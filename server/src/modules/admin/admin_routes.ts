@@ -3,7 +3,15 @@ import { CSV_DOWNLOAD_OPEN_API, sendCsv } from '../../http/csv_download.ts';
 import { createPageSchema, toSinglePage } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { toUserSummary, userSummarySchema } from '../users/user_summary.ts';
-import { adminOverviewSchema, adminVenueQuerySchema, adminVenueSchema, periodQuerySchema } from './admin_schemas.ts';
+import {
+  adminOverviewSchema,
+  adminVenueQuerySchema,
+  adminVenueSchema,
+  periodQuerySchema,
+  roleHolderQuerySchema,
+  roleHolderSchema,
+} from './admin_schemas.ts';
+import { listRoleHolders } from './role_holder_service.ts';
 import { getAdminOverview, listCourierCashRows, listVenueSalesRows } from './sales_reports.ts';
 import { addVenueStaff, listAdminVenues, listVenueStaff, removeVenueStaff } from './venue_admin_service.ts';
 
@@ -28,6 +36,16 @@ export const adminRoutes = [
     query: adminVenueQuerySchema,
     result: createPageSchema(adminVenueSchema),
     handler: ({ context, query }) => listAdminVenues(context, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/admin/users',
+    operationId: 'listRoleHolders',
+    summary: 'Find users by name, or without a query list those who have a role',
+    access: ['admin'],
+    query: roleHolderQuerySchema,
+    result: createPageSchema(roleHolderSchema),
+    handler: ({ context, caller, query }) => listRoleHolders(context, caller.id, query),
   }),
   defineRoute({
     method: 'get',

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { calendarDateSchema, createTextSchema } from '../../http/common_schemas.ts';
-import { pageQuerySchema } from '../../http/pagination.ts';
+import { offsetPageQuerySchema, pageQuerySchema } from '../../http/pagination.ts';
+import { roleSchema } from '../users/user_schemas.ts';
+import { userSummarySchema } from '../users/user_summary.ts';
 import { venueSchema } from '../venues/venue_schemas.ts';
 
 export const adminOverviewSchema = z
@@ -24,6 +26,12 @@ export type AdminVenue = z.infer<typeof adminVenueSchema>;
 
 export const adminVenueQuerySchema = pageQuerySchema.extend({ query: createTextSchema(100).default('') });
 export type AdminVenueQuery = z.infer<typeof adminVenueQuerySchema>;
+
+export const roleHolderSchema = userSummarySchema.extend({ roles: z.array(roleSchema) }).meta({ id: 'RoleHolder' });
+export type RoleHolder = z.infer<typeof roleHolderSchema>;
+
+export const roleHolderQuerySchema = offsetPageQuerySchema.extend({ query: createTextSchema(100).default('') });
+export type RoleHolderQuery = z.infer<typeof roleHolderQuerySchema>;
 
 /** Both dates are included, and are days in the deployment's time zone. */
 export const periodQuerySchema = z

@@ -3,6 +3,7 @@ import { createPageSchema, pageQuerySchema, toSinglePage } from '../../http/pagi
 import { defineRoute } from '../../http/route.ts';
 import { listNextLevelPromotions, listOfferedPromotions } from './offer_service.ts';
 import { createPromotion, listAllPromotions, updatePromotion } from './promotion_admin_service.ts';
+import { getPromotionRecord } from './promotion_queries.ts';
 import { managedPromotionSchema, promotionInputSchema, promotionSchema } from './promotion_schemas.ts';
 
 export const promotionRoutes = [
@@ -34,6 +35,16 @@ export const promotionRoutes = [
     query: pageQuerySchema,
     result: createPageSchema(managedPromotionSchema),
     handler: ({ context, caller, query }) => listAllPromotions(context, caller, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/promotions/:id',
+    operationId: 'getPromotion',
+    summary: 'Get a promotion with its limits and uses',
+    access: ['admin'],
+    params: idParamsSchema,
+    result: managedPromotionSchema,
+    handler: ({ context, caller, params }) => getPromotionRecord(context, caller.id, params.id),
   }),
   defineRoute({
     method: 'post',

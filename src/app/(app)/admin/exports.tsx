@@ -1,0 +1,1 @@
+export { ExportsScreen as default } from '@/screens/admin/exports_screen';

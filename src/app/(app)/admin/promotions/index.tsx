@@ -1,0 +1,1 @@
+export { PromotionListScreen as default } from '@/screens/admin/promotion_list_screen';

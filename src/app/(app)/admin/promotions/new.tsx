@@ -1,0 +1,1 @@
+export { NewPromotionScreen as default } from '@/screens/admin/promotion_form_screen';

@@ -1,0 +1,1 @@
+export { VenueStaffScreen as default } from '@/screens/admin/venue_staff_screen';

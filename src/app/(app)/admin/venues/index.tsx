@@ -1,0 +1,1 @@
+export { AdminVenuesScreen as default } from '@/screens/admin/admin_venues_screen';

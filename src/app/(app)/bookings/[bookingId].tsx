@@ -1,0 +1,1 @@
+export { BookingScreen as default } from '@/screens/bookings/booking_screen';

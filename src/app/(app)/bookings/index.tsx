@@ -1,0 +1,1 @@
+export { BookingListScreen as default } from '@/screens/bookings/booking_list_screen';

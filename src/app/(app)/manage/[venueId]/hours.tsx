@@ -1,0 +1,1 @@
+export { OpeningHoursScreen as default } from '@/screens/venue_management/opening_hours_screen';

@@ -1,0 +1,1 @@
+export { ManagementLayout as default } from '@/screens/venue_management/management_layout';

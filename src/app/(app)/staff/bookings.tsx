@@ -1,0 +1,1 @@
+export { StaffBookingsScreen as default } from '@/screens/staff/staff_bookings_screen';

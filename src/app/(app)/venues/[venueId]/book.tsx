@@ -1,0 +1,1 @@
+export { BookTableScreen as default } from '@/screens/bookings/book_table_screen';

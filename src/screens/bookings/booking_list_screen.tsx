@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { APPEARANCE_BY_BOOKING_STATUS, formatPartySize } from '@/components/bookings/booking_labels';
+import { Screen } from '@/components/layout/screen';
+import { Section } from '@/components/layout/section';
+import { PagedList } from '@/components/lists/paged_list';
+import { ListRow, THUMBNAIL_STYLE } from '@/components/rows/list_row';
+import { StatusLine } from '@/components/rows/status_line';
+import { EmptyState } from '@/components/states/empty_state';
+import { Picture } from '@/components/visuals/picture';
+import { Tag } from '@/components/visuals/tag';
+import type { Booking } from '@/generated/api';
+import { useNow } from '@/hooks/use_now';
+import { formatDayAndTime } from '@/lib/format/date_format';
+import { useBookingPagesInfiniteQuery } from '@/repositories/booking_repository';
+import { getVenueIllustration } from '@/utils/cuisine_illustrations';
+import { joinFacts } from '@/utils/text';
+
+function BookingTile({ booking, now }: { booking: Booking; now: Date }): ReactElement {
+  const { venue, discountPct } = booking;
+  return (
+    <ListRow
+      variant="tile"
+      leading={
+        <Picture url={venue.coverThumbnailUrl} illustration={getVenueIllustration(venue)} style={THUMBNAIL_STYLE} />
+      }
+      title={venue.name}
+      subtitle={joinFacts(formatDayAndTime(booking.at, now, venue.timeZone), formatPartySize(booking.partySize))}
+      trailing={booking.isUpcoming && discountPct > 0 && <Tag tone="success" label={`${discountPct}% off`} />}
+      onPress={() => router.push(`/bookings/${booking.id}`)}
+    >
+      <StatusLine {...APPEARANCE_BY_BOOKING_STATUS[booking.status]} />
+    </ListRow>
+  );
+}
+
+export function BookingListScreen(): ReactElement {
+  const now = useNow();
+  return (
+    <Screen title="My bookings">
+      <PagedList
+        query={useBookingPagesInfiniteQuery()}
+        renderItem={(booking, index, bookings) => {
+          const tile = <BookingTile booking={booking} now={now} />;
+          const startsSection = booking.isUpcoming !== bookings[index - 1]?.isUpcoming;
+          return startsSection ? <Section title={booking.isUpcoming ? 'Upcoming' : 'Past'}>{tile}</Section> : tile;
+        }}
+        emptyState={
+          <EmptyState
+            illustration="plate"
+            title="No bookings yet"
+            hint="Book a table through Tuckin and lock in a discount on the bill."
+            action={{ label: 'Find a restaurant', onPress: () => router.dismissTo('/') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+// Arithmetic on calendar dates written as `YYYY-MM-DD`.
+import { addDays, lightFormat, parseISO } from 'date-fns';
+
+export function addCalendarDays(calendarDate: string, dayCount: number): string {
+  return lightFormat(addDays(parseISO(calendarDate), dayCount), 'yyyy-MM-dd');
+}
+
+export function listCalendarDates(firstDate: string, dayCount: number): string[] {
+  return Array.from({ length: dayCount }, (_, index) => addCalendarDays(firstDate, index));
+}
+
+export function getMonthStart(calendarDate: string): string {
+  return `${calendarDate.slice(0, 8)}01`;
+}

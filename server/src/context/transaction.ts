@@ -1,3 +1,4 @@
+import { runDatabaseTransaction } from '../db/database.ts';
 import type { AppContext } from './app_context.ts';
 
 type SideEffect = (context: AppContext) => Promise<void>;
@@ -12,7 +13,7 @@ export async function runTransaction<Result>(
   operation: (transaction: TransactionContext) => Promise<Result>,
 ): Promise<Result> {
   const pendingSideEffects: SideEffect[] = [];
-  const result = await context.database.transaction((database) =>
+  const result = await runDatabaseTransaction(context.database, (database) =>
     operation({ ...context, database, pendingSideEffects }),
   );
   for (const sideEffect of pendingSideEffects) {

@@ -23,6 +23,21 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   return pool;
 }
 
-export function createDatabase(pool: pg.Pool): Database {
-  return drizzle({ client: pool, casing: 'snake_case' });
+export function createDatabase(client: pg.Pool | pg.PoolClient): Database {
+  return drizzle({ client, casing: 'snake_case' });
+}
+
+/** Takes the connection itself, because Drizzle never releases one on which BEGIN failed, and the pool runs dry. */
+export async function runDatabaseTransaction<Result>(
+  database: Database,
+  operation: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  if (!('$client' in database && database.$client instanceof pg.Pool)) return database.transaction(operation);
+
+  const connection = await database.$client.connect();
+  try {
+    return await createDatabase(connection).transaction(operation);
+  } finally {
+    connection.release();
+  }
 }

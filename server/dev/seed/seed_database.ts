@@ -3,6 +3,7 @@ import type { DevContext } from '../dev_context.ts';
 import { seedAccounts } from './seed_accounts.ts';
 import { seedChats } from './seed_chats.ts';
 import { seedBookings } from './seed_bookings.ts';
+import { seedGroupOrders } from './seed_group_orders.ts';
 import { seedOrderHistory } from './seed_order_history.ts';
 import { restoreSeedPhotos } from './seed_photos.ts';
 import { seedPosts } from './seed_posts.ts';
@@ -22,5 +23,6 @@ export async function seedEmptyDatabase(context: DevContext): Promise<void> {
   await seedSocial(context, accounts);
   await seedPosts(context, accounts, venues);
   await seedChats(context, accounts, venues);
+  await seedGroupOrders(context, accounts, venues);
   await seedBookings(context, accounts, venues);
 }

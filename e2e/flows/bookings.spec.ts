@@ -27,7 +27,7 @@ test('a customer books a table, and sees staff confirm it with its discount', as
 
 test('a friend accepts a table invitation on its chat card, and the host sees it', async ({ serverUrl, openApp }) => {
   const { customer, booking } = await createBooking(serverUrl);
-  const friend = await createFriend(serverUrl, customer, { name: 'Grace Hopper' });
+  const friend = await createFriend(serverUrl, customer, 'Grace Hopper');
   const page = await openApp(customer, `/bookings/${booking.id}`);
   await getButton(page, /^Invite friends/).click();
   await page.getByRole('checkbox', { name: /^Grace Hopper/ }).click();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { SPACING, type SpacingName } from '@/constants/layout';
 
 export interface StackProps extends ViewProps {
@@ -14,7 +14,12 @@ export function Column({ gap = 'none', align, justify, isFlexible, style, ...vie
   return (
     <View
       {...viewProps}
-      style={[{ gap: SPACING[gap], alignItems: align, justifyContent: justify }, isFlexible && { flex: 1 }, style]}
+      // Flattened, because on the web an inline `gap` would otherwise outrank a `rowGap` or `columnGap` in `style`.
+      style={StyleSheet.flatten([
+        { gap: SPACING[gap], alignItems: align, justifyContent: justify },
+        isFlexible && { flex: 1 },
+        style,
+      ])}
     />
   );
 }

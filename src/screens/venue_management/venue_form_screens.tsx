@@ -18,7 +18,10 @@ export function NewVenueScreen(): ReactElement {
         defaultValues={createEmptyVenueValues(timeZone)}
         submitLabel="Create venue"
         saveDetails={(details) => createVenue({ body: { ...details, openingHours: [], isPublished: false } }).unwrap()}
-        onSaved={({ id }) => router.replace(`/manage/${id}`)}
+        onSaved={({ id }) => {
+          goBack();
+          router.push(`/manage/${id}`);
+        }}
       />
     </Screen>
   );

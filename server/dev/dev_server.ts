@@ -54,6 +54,11 @@ function createDevConfig(publicHost: string): AppConfig {
     timeZone: 'UTC',
     defaultPhoneRegion: 'US',
     adminEmails: [FAKE_ADMIN_EMAIL],
+    legalLinks: {
+      termsUrl: 'https://tuckin.test/terms',
+      privacyUrl: 'https://tuckin.test/privacy',
+      contactUrl: 'mailto:hello@tuckin.test',
+    },
     stunUrls: [],
   };
 }

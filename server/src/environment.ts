@@ -6,7 +6,8 @@ import { getMinorUnitDigits } from './modules/system/currency.ts';
 import { PAYPAL_API_URLS, type PayPalSettings } from './providers/paypal/paypal_client.ts';
 
 const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
-const originSchema = z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin);
+const webUrlSchema = z.url({ protocol: /^https?$/ });
+const originSchema = webUrlSchema.transform((url) => new URL(url).origin);
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
@@ -30,6 +31,9 @@ const environmentSchema = z.object({
   PAYPAL_CLIENT_ID: z.string().optional(),
   PAYPAL_CLIENT_SECRET: z.string().optional(),
   PAYPAL_ENVIRONMENT: z.enum(['live', 'sandbox']).default('live'),
+  TERMS_URL: webUrlSchema.optional(),
+  PRIVACY_URL: webUrlSchema.optional(),
+  CONTACT_URL: z.url({ protocol: /^(https?|mailto)$/, error: 'Expected an https: or mailto: URL' }).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -74,6 +78,11 @@ export function toAppConfig(environment: Environment): AppConfig {
     timeZone: environment.TIME_ZONE,
     defaultPhoneRegion: environment.DEFAULT_PHONE_REGION,
     adminEmails: environment.ADMIN_EMAILS,
+    legalLinks: {
+      termsUrl: environment.TERMS_URL,
+      privacyUrl: environment.PRIVACY_URL,
+      contactUrl: environment.CONTACT_URL,
+    },
     stunUrls: environment.STUN_URLS,
     turnServer: toTurnServer(environment),
   };

@@ -1,3 +1,4 @@
+import { accountDeletionModule } from './modules/account_deletion/deletion_module.ts';
 import { addressModule } from './modules/addresses/address_module.ts';
 import { adminModule } from './modules/admin/admin_module.ts';
 import { authModule } from './modules/auth/auth_module.ts';
@@ -32,6 +33,7 @@ import { venueModule } from './modules/venues/venue_module.ts';
 import { walletModule } from './modules/wallet/wallet_module.ts';
 
 const domainModules: FeatureModule[] = [
+  accountDeletionModule,
   addressModule,
   adminModule,
   authModule,

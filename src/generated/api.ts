@@ -1,6 +1,8 @@
 import { baseApi as api } from "@/lib/http/base_api";
 export const addTagTypes = [
   "realtime",
+  "accountDeletion",
+  "users",
   "addresses",
   "admin",
   "auth",
@@ -29,7 +31,6 @@ export const addTagTypes = [
   "students",
   "support",
   "system",
-  "users",
   "wallet",
   "media",
 ] as const;
@@ -42,6 +43,28 @@ const injectedRtkApi = api
       openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
         query: (queryArg) => ({ url: `/ws`, body: queryArg.clientEvent }),
         providesTags: ["realtime"],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["accountDeletion"],
+      }),
+      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["users"],
+      }),
+      updateAccount: build.mutation<
+        UpdateAccountApiResponse,
+        UpdateAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["users"],
       }),
       listAddresses: build.query<ListAddressesApiResponse, ListAddressesApiArg>(
         {
@@ -1448,21 +1471,6 @@ const injectedRtkApi = api
         query: () => ({ url: `/config` }),
         providesTags: ["system"],
       }),
-      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
-        query: () => ({ url: `/me` }),
-        providesTags: ["users"],
-      }),
-      updateAccount: build.mutation<
-        UpdateAccountApiResponse,
-        UpdateAccountApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/me`,
-          method: "PATCH",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["users"],
-      }),
       setUserRoles: build.mutation<SetUserRolesApiResponse, SetUserRolesApiArg>(
         {
           query: (queryArg) => ({
@@ -1580,6 +1588,23 @@ export { injectedRtkApi as api };
 export type OpenSocketApiResponse = unknown;
 export type OpenSocketApiArg = {
   clientEvent: ClientEvent;
+};
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type GetAccountApiResponse = /** status 200 Success */ User;
+export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse = /** status 200 Success */ User;
+export type UpdateAccountApiArg = {
+  body: {
+    name?: string;
+    username?: string;
+    phone?: string;
+    /** The region of a `phone` without a `+` prefix */
+    phoneRegion?: string;
+    bio?: string | null;
+    avatarMediaId?: string | null;
+    mapVisible?: boolean;
+  };
 };
 export type ListAddressesApiResponse = /** status 200 Success */ {
   items: Address[];
@@ -2686,21 +2711,6 @@ export type GetHealthApiResponse = /** status 200 Success */ {
 export type GetHealthApiArg = void;
 export type GetConfigApiResponse = /** status 200 Success */ Config;
 export type GetConfigApiArg = void;
-export type GetAccountApiResponse = /** status 200 Success */ User;
-export type GetAccountApiArg = void;
-export type UpdateAccountApiResponse = /** status 200 Success */ User;
-export type UpdateAccountApiArg = {
-  body: {
-    name?: string;
-    username?: string;
-    phone?: string;
-    /** The region of a `phone` without a `+` prefix */
-    phoneRegion?: string;
-    bio?: string | null;
-    avatarMediaId?: string | null;
-    mapVisible?: boolean;
-  };
-};
 export type SetUserRolesApiResponse = /** status 200 Success */ {
   roles: Role[];
 };
@@ -2815,6 +2825,7 @@ export type ErrorCode =
   | "invalid_id_token"
   | "account_suspended"
   | "username_taken"
+  | "account_in_use"
   | "invalid_phone"
   | "address_limit_reached"
   | "file_too_large"
@@ -3225,16 +3236,6 @@ export type ClientEvent =
         roomId: string;
       };
     };
-export type Address = {
-  id: string;
-  userId: string;
-  label: string;
-  line: string;
-  lat: number;
-  lng: number;
-  note: string | null;
-  isApproximate: boolean;
-};
 export type Problem = {
   type: "about:blank";
   title: string;
@@ -3249,6 +3250,36 @@ export type Problem = {
   parameters?: {
     [key: string]: string | number;
   };
+};
+export type Role = "staff" | "courier" | "agent" | "admin";
+export type Level = "silver" | "gold" | "platinum";
+export type User = {
+  id: string;
+  name: string;
+  username: string;
+  phone: string | null;
+  avatarUrl: string | null;
+  bio: string | null;
+  roles: Role[];
+  level: Level;
+  completedOrders: number;
+  walletBalance: number;
+  referralCode: string;
+  referredBy: string | null;
+  studentStatus: "none" | "pending" | "verified" | "rejected";
+  studentExpiry: string | null;
+  mapVisible: boolean;
+  isOnboarded: boolean;
+};
+export type Address = {
+  id: string;
+  userId: string;
+  label: string;
+  line: string;
+  lat: number;
+  lng: number;
+  note: string | null;
+  isApproximate: boolean;
 };
 export type AdminOverview = {
   publishedVenueCount: number;
@@ -3268,32 +3299,12 @@ export type AdminVenue = {
   isPublished: boolean;
   staffCount: number;
 };
-export type Role = "staff" | "courier" | "agent" | "admin";
 export type RoleHolder = {
   id: string;
   name: string;
   username: string;
   avatarUrl: string | null;
   roles: Role[];
-};
-export type Level = "silver" | "gold" | "platinum";
-export type User = {
-  id: string;
-  name: string;
-  username: string;
-  phone: string | null;
-  avatarUrl: string | null;
-  bio: string | null;
-  roles: Role[];
-  level: Level;
-  completedOrders: number;
-  walletBalance: number;
-  referralCode: string;
-  referredBy: string | null;
-  studentStatus: "none" | "pending" | "verified" | "rejected";
-  studentExpiry: string | null;
-  mapVisible: boolean;
-  isOnboarded: boolean;
 };
 export type BookingSlot = {
   at: string;
@@ -4139,6 +4150,9 @@ export type Config = {
   timeZone: string;
   paymentMethods: PaymentMethod[];
   referralReward: number;
+  termsUrl?: string;
+  privacyUrl?: string;
+  contactUrl?: string;
   /** The server's time, for countdowns on a device whose clock is wrong */
   now: string;
 };
@@ -4175,6 +4189,9 @@ export type MediaPurpose =
   "story" | "gallery" | "avatar" | "chat" | "student_card" | "menu" | "venue";
 export const {
   useOpenSocketQuery,
+  useDeleteAccountMutation,
+  useGetAccountQuery,
+  useUpdateAccountMutation,
   useListAddressesQuery,
   useCreateAddressMutation,
   useReplaceAddressMutation,
@@ -4319,8 +4336,6 @@ export const {
   useReopenTicketMutation,
   useGetHealthQuery,
   useGetConfigQuery,
-  useGetAccountQuery,
-  useUpdateAccountMutation,
   useSetUserRolesMutation,
   useGetVenueQuery,
   useUpdateVenueMutation,

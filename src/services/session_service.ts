@@ -33,6 +33,15 @@ export function signOut(): AppThunk {
   };
 }
 
+/** Not a mutation: the server closes the socket before it answers, and that sign-out aborts running mutations. */
+export function deleteAccount(): AppThunk {
+  return async (dispatch, _getState, { httpClient }) => {
+    const result = await httpClient.sendRequest({ method: 'DELETE', url: '/me' });
+    if ('error' in result) throw result.error;
+    dispatch(signedOut());
+  };
+}
+
 export function addSessionListeners(startListening: StartListening): void {
   startListening({
     matcher: isAnyOf(sessionRestored, signedIn),

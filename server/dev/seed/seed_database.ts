@@ -10,6 +10,7 @@ import { seedPosts } from './seed_posts.ts';
 import { seedPromotions } from './seed_promotions.ts';
 import { seedReferrals } from './seed_referrals.ts';
 import { seedSocial } from './seed_social.ts';
+import { seedStudentClaim } from './seed_students.ts';
 import { seedVenues } from './seed_venues.ts';
 
 export async function seedEmptyDatabase(context: DevContext): Promise<void> {
@@ -22,6 +23,7 @@ export async function seedEmptyDatabase(context: DevContext): Promise<void> {
   await seedOrderHistory(context, accounts, venues);
   await seedSocial(context, accounts);
   await seedPosts(context, accounts, venues);
+  await seedStudentClaim(context, accounts);
   await seedChats(context, accounts, venues);
   await seedGroupOrders(context, accounts, venues);
   await seedBookings(context, accounts, venues);

@@ -15,6 +15,7 @@ export interface AppConfig {
   defaultPhoneRegion: CountryCode;
   /** Lower-case addresses whose accounts get the admin role. */
   adminEmails: string[];
+  legalLinks: { termsUrl?: string; privacyUrl?: string; contactUrl?: string };
   /** Without a STUN server, calls connect only within one network. */
   stunUrls: string[];
   /** Relays the calls that no direct route can carry. `secret` is coturn's `static-auth-secret`. */

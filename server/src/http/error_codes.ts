@@ -15,6 +15,7 @@ export const STATUS_BY_ERROR_CODE = {
   invalid_id_token: 401,
   account_suspended: 403,
   username_taken: 409,
+  account_in_use: 409,
   invalid_phone: 422,
   address_limit_reached: 422,
 

@@ -2,7 +2,7 @@ import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** A `Media` of the API, or any picture with a URL. */
+/** A `Media` of the API, or any picture with a URL. One without an `id` is not cached. */
 export interface ShownImage {
   url: string;
   id?: string;
@@ -26,6 +26,7 @@ export function MediaImage({ media, variant, contentFit = 'cover', ...imageProps
         {...imageProps}
         source={uri ? { uri, cacheKey } : null}
         recyclingKey={cacheKey}
+        cachePolicy={cacheKey ? 'disk' : 'none'}
         placeholder={media.thumbhash ? { thumbhash: media.thumbhash } : null}
         contentFit={contentFit}
         placeholderContentFit={contentFit}

@@ -22,6 +22,8 @@ const MESSAGE_BY_CODE: Record<AppErrorCode, string | MessageBuilder> = {
   invalid_id_token: "Google couldn't confirm that account. Please try again.",
   account_suspended: 'This account has been suspended.',
   username_taken: 'That username is taken. Try another.',
+  account_in_use: ({ obligation }) =>
+    `You still have an open ${obligation === 'share' ? 'split bill' : obligation}. You can delete your account once it's finished.`,
   invalid_phone: 'Enter a full phone number. Start with + for another country.',
   address_limit_reached: 'Your address book is full. Remove one to add another.',
 

@@ -65,7 +65,7 @@ function QueueTiles(): ReactElement {
         gradient="lilac"
         illustration="graduationCap"
         badgeCount={counts?.studentClaimCount}
-        onPress={() => router.push('/agent/student-claims' as never)}
+        onPress={() => router.push('/agent/student-claims')}
       />
       <GradientTile
         title="Refunds"

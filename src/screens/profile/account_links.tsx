@@ -13,6 +13,7 @@ export function AccountLinks(): ReactElement {
       <AccountLink icon="receipt-outline" title="Orders" onPress={() => router.push('/orders')} />
       <AccountLink icon="calendar-outline" title="Bookings" onPress={() => router.push('/bookings')} />
       <AccountLink icon="location-outline" title="Addresses" onPress={() => router.push('/addresses')} />
+      <AccountLink icon="school-outline" title="Student" onPress={() => router.push('/student')} />
       <AccountLink icon="headset-outline" title="Support" onPress={openSupportChat} />
     </Card>
   );

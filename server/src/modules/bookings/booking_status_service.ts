@@ -1,5 +1,5 @@
 import { subHours } from 'date-fns';
-import { and, eq, lte, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
 import { runTransaction, type TransactionContext } from '../../context/transaction.ts';
@@ -68,6 +68,18 @@ export function cancelBooking(context: AppContext, host: Actor, bookingId: strin
       throw new ApiError('booking_cancellation_closed', `Cancellation closed at ${cancellableUntil.toISOString()}`);
     await applyStatus(transaction, record, { status: 'cancelled' });
   });
+}
+
+/** For a host whose account is being deleted, so the cancellation deadline does not apply. */
+export async function cancelUpcomingBookings(transaction: TransactionContext, host: Actor): Promise<void> {
+  const isUpcoming = and(inArray(bookings.status, ACTIVE_STATUSES), gt(bookings.at, transaction.clock.getNow()));
+  const upcomingBookings = await transaction.database
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(and(eq(bookings.userId, host.id), isUpcoming));
+  for (const { id } of upcomingBookings) {
+    await applyStatus(transaction, await lockBookingRecord(transaction, host, id), { status: 'cancelled' });
+  }
 }
 
 function processDueBookings(

@@ -15,6 +15,9 @@ const configSchema = z
     timeZone: z.string(),
     paymentMethods: z.array(paymentMethodSchema),
     referralReward: z.int(),
+    termsUrl: z.string().optional(),
+    privacyUrl: z.string().optional(),
+    contactUrl: z.string().optional(),
     now: instantSchema.describe("The server's time, for countdowns on a device whose clock is wrong"),
   })
   .meta({ id: 'Config' });
@@ -39,7 +42,7 @@ export const systemRoutes = [
     method: 'get',
     path: '/config',
     operationId: 'getConfig',
-    summary: "Get the deployment's currency and payment methods",
+    summary: "Get the deployment's currency, payment methods and legal links",
     access: 'public',
     result: configSchema,
     handler: ({ context }) => ({
@@ -48,6 +51,7 @@ export const systemRoutes = [
       timeZone: context.config.timeZone,
       paymentMethods: listPaymentMethods(context),
       referralReward: REFERRAL_REWARD,
+      ...context.config.legalLinks,
       now: context.clock.getNow(),
     }),
   }),

@@ -1,0 +1,1 @@
+export { ClaimQueueScreen as default } from '@/screens/student/claim_queue_screen';

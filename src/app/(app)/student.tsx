@@ -1,0 +1,1 @@
+export { StudentScreen as default } from '@/screens/student/student_screen';

@@ -1,0 +1,1 @@
+export { DeleteAccountScreen as default } from '@/screens/settings/delete_account_screen';

@@ -13,7 +13,8 @@ test('paying by card', async ({ serverUrl, openApp }) => {
   await chooseMethod(page, 'Card');
   await page.getByRole('switch', { name: 'Use wallet first' }).click();
   await getButton(page, /^Promo code/).click();
-  await page.getByRole('textbox', { name: 'Enter a code' }).fill('gold15');
+  await page.getByRole('textbox', { name: 'Enter a code' }).click();
+  await page.keyboard.type('gold15');
   await getButton(page, 'Apply code').click();
   await captureScreen(page, 'checkout_promo_sheet');
 
@@ -55,7 +56,8 @@ test('offers and referrals', async ({ serverUrl, openApp }) => {
   await captureScreen(walletPage, 'wallet_referral');
 
   await getButton(walletPage, /^Invited by a friend/).click();
-  await walletPage.getByLabel('Referral code').fill(newcomer.referralCode);
+  await walletPage.getByLabel('Referral code').click();
+  await walletPage.keyboard.type(newcomer.referralCode);
   await getButton(walletPage, 'Use this code').click();
   await captureScreen(walletPage, 'wallet_own_code');
 

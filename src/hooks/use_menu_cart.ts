@@ -20,7 +20,7 @@ interface MenuCart {
   setQuantity: (qty: number) => void;
 }
 
-/** One item's place in the cart that its menu fills. */
+/** One item's quantity in the cart that its menu fills. */
 export function useMenuCart(venue: CartVenue, itemId: string): MenuCart {
   const dispatch = useAppDispatch();
   const { addLines } = useCartActions();

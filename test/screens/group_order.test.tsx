@@ -53,6 +53,12 @@ it('lets the host pay for everyone', async () => {
   expect(await screen.findByText('Waiting for Test Kitchen to accept.')).toBeOnTheScreen();
 });
 
+it('lets the host unlock the cart from checkout', async () => {
+  await checkOutAsHost(await createCartWithGracesDish());
+  await pressControl('Unlock cart');
+  expect(await screen.findByText('Open for dishes')).toBeOnTheScreen();
+});
+
 it('leads back to the open cart when the split fails', async () => {
   const scenario = await createCartWithGracesDish();
   await checkOutAsHost(scenario);

@@ -94,6 +94,13 @@ describe('a split', () => {
     });
   });
 
+  it('hides the name of a participant from someone they have blocked', async () => {
+    const { friends, order } = await startSplit();
+    await getBody(friends[1].put(`/blocks/${friends[0].id}`));
+    const { shares } = await getOrder(friends[0], order);
+    expect(shares.map(({ user }) => user.name)).toEqual(['Ada Test', 'Ada Test', 'Someone']);
+  });
+
   it("needs paymentId for an agent's refund", async () => {
     const { order } = await createPaidSplit();
     const agent = await createUser(server, { roles: ['agent'] });

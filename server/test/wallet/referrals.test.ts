@@ -40,6 +40,13 @@ describe('a referral', () => {
     expect(await listRewards(scenario.referrer)).toEqual([]);
   });
 
+  it('tells the referrer about the reward', async () => {
+    const scenario = await createReferredScenario();
+    await completeOrder(scenario);
+    const { items } = await getBody(scenario.referrer.get('/notifications'));
+    expect(items).toMatchObject([{ body: '$2.00 has been added to your wallet.' }]);
+  });
+
   it('pays each side 200 once when two first orders complete together', async () => {
     const scenario = await createReferredScenario();
     await Promise.all([completeOrder(scenario), completeOrder(scenario)]);

@@ -37,6 +37,7 @@ export function MemberStatus({
     return member.isReady ? <Tag label="Ready" icon="checkmark" tone="success" /> : <Tag label="Choosing" />;
   }
   if (member.shareStatus === 'requested') return <Tag label="To pay" tone="student" />;
-  const isPayer = groupOrder.order?.splitType === 'by_item' || member.user.id === groupOrder.hostId;
+  const isPayer =
+    groupOrder.order?.splitType === 'by_item' ? member.lines.length > 0 : member.user.id === groupOrder.hostId;
   return member.shareStatus === 'paid' && isPayer ? <Tag label="Paid" icon="checkmark" tone="success" /> : null;
 }

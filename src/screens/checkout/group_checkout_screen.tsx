@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/controls/button';
 import { Card } from '@/components/layout/card';
 import { Screen } from '@/components/layout/screen';
 import { Section } from '@/components/layout/section';
@@ -10,8 +11,9 @@ import { EmptyState } from '@/components/states/empty_state';
 import { QueryView } from '@/components/states/query_view';
 import { ScreenSkeleton } from '@/components/states/skeleton';
 import { AppText } from '@/components/visuals/app_text';
-import { useGetGroupOrderQuery, type GroupOrder } from '@/generated/api';
+import { useGetGroupOrderQuery, useSetGroupOrderStatusMutation, type GroupOrder } from '@/generated/api';
 import { useAppDispatch, useAppSelector } from '@/hooks/use_app_store';
+import { useFeedback } from '@/hooks/use_feedback';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
 import { groupDetailsChanged, selectGroupDetails } from '@/store/checkout_slice';
 import { CheckoutForm } from './checkout_form';
@@ -50,6 +52,15 @@ function GroupCheckout({ groupOrder }: { groupOrder: GroupOrder }): ReactElement
   const dispatch = useAppDispatch();
   const source = useGroupSource(groupOrder);
   const { isHostPaying } = useAppSelector((state) => selectGroupDetails(state, groupOrder.id));
+  const { showError } = useFeedback();
+  const [setStatus, { isLoading: isUnlocking }] = useSetGroupOrderStatusMutation();
+
+  function unlockCart(): Promise<void> {
+    return setStatus({ id: groupOrder.id, body: { status: 'open' } })
+      .unwrap()
+      .then(() => router.dismissTo(`/group-orders/${groupOrder.id}`), showError);
+  }
+
   const splitRow = (
     <SwitchRow
       icon="people-outline"
@@ -63,7 +74,19 @@ function GroupCheckout({ groupOrder }: { groupOrder: GroupOrder }): ReactElement
   );
   return (
     <CheckoutForm source={source} splitRow={splitRow}>
-      <Section title={groupOrder.venue.name}>
+      <Section
+        title={groupOrder.venue.name}
+        action={
+          <Button
+            label="Unlock cart"
+            icon="lock-open-outline"
+            variant="tonal"
+            isCompact
+            isBusy={isUnlocking}
+            onPress={unlockCart}
+          />
+        }
+      >
         <MemberAmounts groupOrder={groupOrder} source={source} />
       </Section>
     </CheckoutForm>

@@ -34,6 +34,7 @@ interface ItemSheetProps {
 export function ItemSheet({ venue, item, onClose }: ItemSheetProps): ReactElement {
   const formatMoney = useMoneyFormatter();
   const { addLine } = useMenuCart(venue, item.id);
+  const [isAdding, setIsAdding] = useState(false);
   const [quantity, setQuantity] = useState(1);
   const [optionIds, setOptionIds] = useState<string[]>([]);
   const selectedOptions = item.options.filter(({ id }) => optionIds.includes(id));
@@ -41,7 +42,9 @@ export function ItemSheet({ venue, item, onClose }: ItemSheetProps): ReactElemen
   const blocker = findBlocker(item, selectedOptions);
 
   async function addToCart(): Promise<void> {
+    setIsAdding(true);
     if (await addLine(line)) onClose();
+    else setIsAdding(false);
   }
 
   const footer = (
@@ -51,6 +54,7 @@ export function ItemSheet({ venue, item, onClose }: ItemSheetProps): ReactElemen
         label={blocker ?? 'Add to cart'}
         detail={formatMoney(line.unitPrice * quantity)}
         isDisabled={blocker !== undefined}
+        isBusy={isAdding}
         style={styles.addButton}
         onPress={addToCart}
       />

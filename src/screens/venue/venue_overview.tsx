@@ -69,10 +69,10 @@ export function VenueOverview({ venue, coverHeight }: { venue: Venue; coverHeigh
         {venue.description ? <AppText>{venue.description}</AppText> : null}
         {isGroupMenu && <Notice icon="people" message="Dishes you add here go into the group's cart." />}
         {!venue.isOpen && <Notice icon="moon" message={describeClosure(venue, now)} />}
-        <FactsCard facts={listFacts(venue, now, formatMoney)} />
+        {!isGroupMenu && <FactsCard facts={listFacts(venue, now, formatMoney)} />}
         {!isGroupMenu && <VenueGroupOrderButton venueId={venue.id} />}
         {!isGroupMenu && <FriendPicksRail filter={{ venueId: venue.id }} />}
-        {venue.acceptsBookings && (
+        {!isGroupMenu && venue.acceptsBookings && (
           <Button
             label="Book a table"
             detail={venue.tableDiscountPct > 0 ? `${venue.tableDiscountPct}% off` : undefined}

@@ -6,9 +6,12 @@ import { toUserSummary } from '../users/user_summary.ts';
 import { isVenueStaff } from '../venues/venue_access.ts';
 import { estimateArrival } from './order_eta.ts';
 import type { OrderRecord } from './order_queries.ts';
-import type { Order } from './order_schemas.ts';
+import type { Order, SplitShare } from './order_schemas.ts';
 import type { OrderRow } from './order_tables.ts';
 import { isCompleted, isFinished, listNextStatuses, type OrderRole } from './order_transitions.ts';
+import type { ShareRecord } from './share_queries.ts';
+
+const HIDDEN_USER = { name: 'Someone', username: '', avatarMediaId: null };
 
 export function isReleasedToVenue(order: OrderRow, now: Date): boolean {
   return order.releaseAt !== null && order.releaseAt <= now;
@@ -31,10 +34,16 @@ export function calculateCashDue(order: Pick<OrderRow, 'paymentMethod' | 'total'
   return order.paymentMethod === 'cash' ? order.total - order.walletUsed : 0;
 }
 
+/** A block hides who pays a share, but not the share, so that the bill still adds up. */
+function toShare(context: AppContext, viewerId: string, share: ShareRecord): SplitShare {
+  const user = share.hiddenFromIds.includes(viewerId) ? { ...HIDDEN_USER, id: share.userId } : share.user;
+  return { ...share, user: toUserSummary(context, viewerId, user) };
+}
+
 /** The order as `actor` may see it. This is the one place that decides who sees phone, address and position. */
 export function toOrder(context: AppContext, actor: Actor, record: OrderRecord): Order {
   const { config, clock } = context;
-  const { order, venue, customer, courierName, shares } = record;
+  const { order, venue, customer, courierName } = record;
   const now = clock.getNow();
   const roles = getOrderRoles(actor, record, now);
   const isUnfinished = !isFinished(order.status);
@@ -42,7 +51,8 @@ export function toOrder(context: AppContext, actor: Actor, record: OrderRecord):
   const seesEverything = roles.includes('customer') || roles.includes('agent');
   const seesAddress = seesEverything || (roles.includes('courier') && isUnfinished);
   const seesPhone = seesAddress || (roles.includes('staff') && isUnfinished);
-  const seesShares = shares.length > 0 && (seesEverything || roles.includes('participant'));
+  const seesShares = order.splitType !== null && (seesEverything || roles.includes('participant'));
+  const shares = seesShares ? record.shares.map((share) => toShare(context, actor.id, share)) : undefined;
   const address = seesAddress ? order.address : null;
 
   return {
@@ -52,7 +62,7 @@ export function toOrder(context: AppContext, actor: Actor, record: OrderRecord):
       name: order.venueName,
       coverThumbnailUrl: getPublicMediaUrl(config, venue.coverMediaId, 'thumbnail'),
     },
-    customerName: customer.name,
+    customerName: shares?.[0]?.user.name ?? customer.name,
     customerPhone: seesPhone ? customer.phone : null,
     address,
     addressId: address?.id ?? null,
@@ -61,9 +71,7 @@ export function toOrder(context: AppContext, actor: Actor, record: OrderRecord):
     courierName,
     courierLat: seesEverything ? order.courierLat : null,
     courierLng: seesEverything ? order.courierLng : null,
-    shares: seesShares
-      ? shares.map((share) => ({ ...share, user: toUserSummary(context, actor.id, share.user) }))
-      : undefined,
+    shares,
     cashDue: calculateCashDue(order),
     etaAt: estimateArrival(order, venue, now),
     canRate: roles.includes('customer') && isCompleted(order.status) && order.rating === null,

@@ -36,6 +36,7 @@ export const shareSchema = z
     paidAt: instantSchema.nullable(),
   })
   .meta({ id: 'SplitShare' });
+export type SplitShare = z.infer<typeof shareSchema>;
 
 export const orderSchema = z
   .object({

@@ -1,7 +1,9 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context/app_context.ts';
 import type { TransactionContext } from '../../context/transaction.ts';
 import { definePreparedQuery } from '../../db/query_helpers.ts';
+import { matchUnblocked } from '../friends/friend_conditions.ts';
 import { userSummaryColumns, type UserSummaryRow } from '../users/user_summary.ts';
 import { users } from '../users/user_tables.ts';
 import type { OrderRow } from './order_tables.ts';
@@ -9,11 +11,20 @@ import { splitShares, type ShareRow } from './share_tables.ts';
 
 export interface ShareRecord extends ShareRow {
   user: UserSummaryRow;
+  /** The other participants who have a block with this one. */
+  hiddenFromIds: string[];
 }
+
+const otherShares = alias(splitShares, 'other_shares');
+
+const hiddenFromIds = sql<string[]>`array(
+  select ${otherShares.userId} from ${splitShares} as ${otherShares}
+  where ${otherShares.orderId} = ${splitShares.orderId} and not ${matchUnblocked(otherShares.userId, splitShares.userId)}
+)`;
 
 const prepareShareQuery = definePreparedQuery((database) =>
   database
-    .select({ ...getTableColumns(splitShares), user: userSummaryColumns })
+    .select({ ...getTableColumns(splitShares), user: userSummaryColumns, hiddenFromIds })
     .from(splitShares)
     .innerJoin(users, eq(users.id, splitShares.userId))
     .where(sql`${splitShares.orderId} = any(${sql.placeholder('orderIds')})`)

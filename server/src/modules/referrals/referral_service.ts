@@ -5,6 +5,8 @@ import { runTransaction, type TransactionContext } from '../../context/transacti
 import { getOnlyRow } from '../../db/query_helpers.ts';
 import { createFieldError } from '../../http/api_error.ts';
 import { publishEvent } from '../../realtime/events.ts';
+import { notifyUsers } from '../notifications/notification_service.ts';
+import { formatAmount } from '../system/currency.ts';
 import { accountChangedEvent } from '../users/user_events.ts';
 import { getUserRow, lockUser } from '../users/user_queries.ts';
 import { users, type UserRow } from '../users/user_tables.ts';
@@ -70,4 +72,10 @@ export async function rewardReferral(transaction: TransactionContext, inviteeId:
   for (const userId of rewardedIds) {
     await postWalletTransaction(transaction, { userId, amount: REFERRAL_REWARD, kind: 'referral', refId: inviteeId });
   }
+  await notifyUsers(transaction, rewardedIds, {
+    kind: 'wallet',
+    title: 'Your referral reward is here',
+    body: `${formatAmount(REFERRAL_REWARD, transaction.config.currencyCode)} has been added to your wallet.`,
+    path: '/wallet',
+  });
 }

@@ -65,7 +65,7 @@ test('notifications', async ({ serverUrl, openApp }) => {
   await captureScreen(await openApp(await signIn(serverUrl, 'customer'), '/notifications'), 'notifications');
 });
 
-test('calls', async ({ serverUrl, openApp }) => {
+test('ringing calls', async ({ serverUrl, openApp }) => {
   const { ada, grace, roomPath } = await createDirectChat(serverUrl);
   const gracePage = await openApp(grace, '/wallet', CALL_PERMISSIONS);
   const adaPage = await openApp(ada, roomPath, { permissions: [] });
@@ -75,6 +75,13 @@ test('calls', async ({ serverUrl, openApp }) => {
   await adaPage.context().grantPermissions(CALL_PERMISSIONS.permissions);
   await getButton(adaPage, 'Call again').click();
   await Promise.all([captureScreen(adaPage, 'call_outgoing'), captureScreen(gracePage, 'call_incoming')]);
+});
+
+test('connected call', async ({ serverUrl, openApp }) => {
+  const { ada, grace, roomPath } = await createDirectChat(serverUrl);
+  const gracePage = await openApp(grace, roomPath, CALL_PERMISSIONS);
+  const adaPage = await openApp(ada, roomPath, CALL_PERMISSIONS);
+  await getButton(adaPage, 'Start a video call').click();
 
   await getButton(gracePage, 'Accept').click();
   await getButton(gracePage, 'Mute').click();

@@ -130,7 +130,7 @@ export async function seedChats(context: DevContext, accounts: SeededAccounts, [
 
   await seedReportedMessage(rewindClock(1_700));
   await seedBakingChat(rewindClock(200));
-  await seedMissedCallChat(rewindClock(55));
   if (venue) await seedDinnerGroup(rewindClock(12), venue);
+  await seedMissedCallChat(rewindClock(3));
   await seedTicket(rewindClock(6));
 }

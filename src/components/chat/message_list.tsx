@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { FlatList, Platform, StyleSheet } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Button } from '@/components/controls/button';
 import { READING_WIDTH_STYLE } from '@/components/layout/reading_width';
@@ -68,7 +68,16 @@ export function MessageList({ room, history, emptyState, ...handlers }: MessageL
     );
   }
 
-  if (rows.length === 0) return emptyState;
+  if (rows.length === 0) {
+    return (
+      <>
+        {emptyState}
+        <View style={[styles.content, READING_WIDTH_STYLE]}>
+          <TypingIndicator room={room} />
+        </View>
+      </>
+    );
+  }
   return (
     <FlatList
       ref={listRef}

@@ -51,6 +51,7 @@ function toProvisionalMessage(queued: OutboxMessage, senderId: string): Message 
 
 function isSameRun(older: Entry | undefined, newer: Entry | undefined): boolean {
   if (!older || !newer || older.message.notice || newer.message.notice) return false;
+  if (older.queued?.error || newer.queued?.error) return false;
   const gapMinutes = differenceInMinutes(newer.message.sentAt, older.message.sentAt);
   return older.message.senderId === newer.message.senderId && gapMinutes < MAX_RUN_GAP_MINUTES;
 }

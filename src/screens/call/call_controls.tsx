@@ -46,7 +46,13 @@ function CallButton({
       style={[styles.button, isDisabled && styles.disabled]}
       onPress={() => onPress()}
     >
-      <View style={[styles.disc, { backgroundColor: colors[isHighlighted ? 'onMedia' : color] }]}>
+      <View
+        style={[
+          styles.disc,
+          { backgroundColor: colors[isHighlighted ? 'onMedia' : color] },
+          color === 'callEnd' && styles.hungUp,
+        ]}
+      >
         <Icon name={icon} size={26} color={isHighlighted ? 'media' : 'onMedia'} />
       </View>
       <AppText variant="caption" color="onMedia" align="center" maxFontSizeMultiplier={1.2}>
@@ -100,7 +106,7 @@ function LiveControls({ call: { attemptId, controls, localStreamKey } }: { call:
         />
       )}
       <CallButton
-        icon="close"
+        icon="call"
         label="Hang up"
         color="callEnd"
         onPress={() => dispatch(callEnded({ attemptId, outcome: 'completed' }))}
@@ -116,7 +122,7 @@ export function CallControlButtons({ call }: { call: CallState }): ReactElement 
     return (
       <>
         <CallButton
-          icon="close"
+          icon="call"
           label="Decline"
           color="callEnd"
           onPress={() => dispatch(callEnded({ attemptId: call.attemptId, outcome: 'declined' }))}
@@ -154,5 +160,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.full,
   },
+  hungUp: { transform: [{ rotate: '135deg' }] },
   disabled: { opacity: 0.5 },
 });

@@ -64,6 +64,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: RADII.sheet,
+    borderWidth: 2,
+    borderColor: colors.onMedia,
     backgroundColor: colors.mediaControl,
   },
 }));

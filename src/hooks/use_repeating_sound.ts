@@ -1,5 +1,6 @@
 import { setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { useEffect } from 'react';
+import { canPlaySound } from '@/lib/device/sound_permission';
 
 /** Plays `player` from its start every `intervalMs` while `isActive`, even with an iPhone's silent switch on. */
 export function useRepeatingSound(player: AudioPlayer, isActive: boolean, intervalMs: number): void {
@@ -7,6 +8,7 @@ export function useRepeatingSound(player: AudioPlayer, isActive: boolean, interv
     if (!isActive) return;
 
     function playFromStart(): void {
+      if (!canPlaySound()) return;
       void player.seekTo(0);
       player.play();
     }

@@ -58,7 +58,7 @@ export function VenueGroupOrderButton({ venueId }: { venueId: string }): ReactEl
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <Button label="Order together" icon="people" variant="neutral" onPress={() => setIsSheetOpen(true)} />
+      <Button label="Order together" icon="people" variant="neutral" isCompact onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && <RoomChoiceSheet venueId={venueId} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/visuals/app_text';
 import { Icon, type IconName } from '@/components/visuals/icon';
+import { SPACING } from '@/constants/layout';
 import { Card } from './card';
-import { Row } from './stacks';
+import { Column, Row } from './stacks';
 
 export interface Fact {
   icon: IconName;
@@ -37,4 +38,25 @@ export function FactsCard({ facts }: { facts: Fact[] }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ label: { minWidth: 64 } });
+/** The facts two to a row, which takes less height above a long list. */
+export function FactsGrid({ facts }: { facts: Fact[] }): ReactElement {
+  return (
+    <Card style={styles.grid}>
+      {facts.map(({ icon, label, value }) => (
+        <Row key={label} style={styles.cell}>
+          <Icon name={icon} size={18} color="primary" />
+          <Column isFlexible>
+            <AppText variant="caption">{label}</AppText>
+            <AppText variant="label">{value}</AppText>
+          </Column>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { minWidth: 64 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: SPACING.md },
+  cell: { flexGrow: 1, flexBasis: 120 },
+});

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Choice } from '@/components/controls/choice';
 import { SegmentedPill } from '@/components/controls/segmented_pill';
 import { SearchButton } from '@/components/forms/search_field';
@@ -21,8 +22,8 @@ import { ReorderRail } from './reorder_rail';
 const DEFAULT_FILTER: VenueFilter = { sort: 'distance', isOpenOnly: true, isFavoriteOnly: false };
 
 const TYPE_CHOICES: Choice<VenueType>[] = [
-  { value: 'restaurant', label: 'Food', icon: 'restaurant' },
-  { value: 'grocery', label: 'Grocery', icon: 'basket' },
+  { value: 'restaurant', label: 'Food' },
+  { value: 'grocery', label: 'Grocery' },
 ];
 
 function NoVenuesState({
@@ -67,15 +68,17 @@ export const HomeFeed = memo(function HomeFeed(position: Position): ReactElement
   const [category, setCategory] = useState<{ type: VenueType; cuisine?: string }>({ type: 'restaurant' });
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const { type, cuisine } = category;
-  const ControlStack = isTablet ? Row : Column;
 
   const header = (
     <Column gap="lg">
-      <ControlStack gap="md">
-        <Column isFlexible={isTablet}>
-          <SearchButton label="Search places and dishes" onPress={() => router.push('/search')} />
+      <Row>
+        <Column isFlexible>
+          <SearchButton
+            label={isTablet ? 'Search places and dishes' : 'Search'}
+            onPress={() => router.push('/search')}
+          />
         </Column>
-        <Column isFlexible={isTablet}>
+        <Column style={styles.typeSwitch}>
           <SegmentedPill
             label="Kind of place"
             choices={TYPE_CHOICES}
@@ -83,7 +86,7 @@ export const HomeFeed = memo(function HomeFeed(position: Position): ReactElement
             onChange={(newType) => setCategory({ type: newType })}
           />
         </Column>
-      </ControlStack>
+      </Row>
       <CuisineRail
         filter={{ ...position, type }}
         selectedCuisine={cuisine}
@@ -108,3 +111,5 @@ export const HomeFeed = memo(function HomeFeed(position: Position): ReactElement
     />
   );
 });
+
+const styles = StyleSheet.create({ typeSwitch: { width: 172 } });

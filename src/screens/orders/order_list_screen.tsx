@@ -45,9 +45,9 @@ function OrderTile({ order, now }: { order: Order; now: Date }): ReactElement {
       }
       onPress={() => router.push(`/orders/${order.id}`)}
     >
-      <Row gap="xs" isWrapping>
+      <Row isWrapping style={{ rowGap: 0 }}>
         <StatusLine {...APPEARANCE_BY_STATUS[order.status]} />
-        <AppText variant="caption">{`· ${joinFacts(formatDay(order.createdAt, now), formatMoney(order.total))}`}</AppText>
+        <AppText variant="caption">{joinFacts(formatDay(order.createdAt, now), formatMoney(order.total))}</AppText>
       </Row>
     </ListRow>
   );

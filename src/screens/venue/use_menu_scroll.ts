@@ -41,12 +41,13 @@ export function useMenuScroll({ listRef, rows, coverHeight, topBarHeight }: Menu
     setIsCoverHidden(contentOffset.y > coverHeight - topBarHeight);
     setAreTabsPinned(menuOffset > 0);
 
-    // The last categories cannot reach the top, so at the end of the list the chosen tab stays.
-    const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
-    if (isAtEnd) return;
-    setScrolledCategory(
-      headings.findLast(({ index }) => (list.getLayout(index)?.y ?? Infinity) <= menuOffset + SPACING.xl)?.category,
+    const headingsBelow = headings.filter(
+      ({ index }) => (list.getLayout(index)?.y ?? Infinity) > menuOffset + SPACING.xl,
     );
+    // The last categories cannot reach the top, so at the end of the list a chosen one stays active.
+    const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
+    if (isAtEnd && headingsBelow.some(({ category }) => category === scrolledCategory)) return;
+    setScrolledCategory(categories[headings.length - headingsBelow.length - 1]);
   }
 
   function scrollToCategory(category: string): void {

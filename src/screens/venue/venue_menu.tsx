@@ -16,7 +16,7 @@ import { useMenuScroll } from './use_menu_scroll';
 import { VenueOverview } from './venue_overview';
 import { VenueTopBar } from './venue_top_bar';
 
-const MAX_COVER_HEIGHT = 300;
+const MAX_COVER_HEIGHT = 260;
 
 interface VenueMenuProps {
   venue: Venue;

@@ -2,7 +2,7 @@ import { use, useState, type ReactElement } from 'react';
 import { router } from 'expo-router';
 import { Button } from '@/components/controls/button';
 import { VenueGroupOrderButton } from '@/components/group_orders/venue_group_order_button';
-import { FactsCard, type Fact } from '@/components/layout/facts_card';
+import { FactsGrid, type Fact } from '@/components/layout/facts_card';
 import { Column, Row } from '@/components/layout/stacks';
 import { FriendPicksRail } from '@/components/posts/friend_picks_rail';
 import { Notice } from '@/components/states/notice';
@@ -69,17 +69,26 @@ export function VenueOverview({ venue, coverHeight }: { venue: Venue; coverHeigh
         {venue.description ? <AppText>{venue.description}</AppText> : null}
         {isGroupMenu && <Notice icon="people" message="Dishes you add here go into the group's cart." />}
         {!venue.isOpen && <Notice icon="moon" message={describeClosure(venue, now)} />}
-        {!isGroupMenu && <FactsCard facts={listFacts(venue, now, formatMoney)} />}
-        {!isGroupMenu && <VenueGroupOrderButton venueId={venue.id} />}
-        {!isGroupMenu && <FriendPicksRail filter={{ venueId: venue.id }} />}
-        {!isGroupMenu && venue.acceptsBookings && (
-          <Button
-            label="Book a table"
-            detail={venue.tableDiscountPct > 0 ? `${venue.tableDiscountPct}% off` : undefined}
-            icon="calendar"
-            variant="tonal"
-            onPress={() => router.push(`/venues/${venue.id}/book`)}
-          />
+        {!isGroupMenu && (
+          <>
+            <FactsGrid facts={listFacts(venue, now, formatMoney)} />
+            <Row isWrapping>
+              {venue.acceptsBookings && (
+                <Button
+                  label={joinFacts('Book a table', venue.tableDiscountPct > 0 && `${venue.tableDiscountPct}% off`)}
+                  icon="calendar"
+                  variant="tonal"
+                  isCompact
+                  style={styles.action}
+                  onPress={() => router.push(`/venues/${venue.id}/book`)}
+                />
+              )}
+              <Column style={styles.action}>
+                <VenueGroupOrderButton venueId={venue.id} />
+              </Column>
+            </Row>
+            <FriendPicksRail filter={{ venueId: venue.id }} />
+          </>
         )}
       </Column>
       {isInfoOpen && <VenueInfoSheet venue={venue} onClose={() => setIsInfoOpen(false)} />}
@@ -88,6 +97,7 @@ export function VenueOverview({ venue, coverHeight }: { venue: Venue; coverHeigh
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  action: { flexGrow: 1 },
   panel: {
     marginTop: -RADII.banner,
     padding: SPACING.lg,

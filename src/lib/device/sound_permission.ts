@@ -1,0 +1,3 @@
+export function canPlaySound(): boolean {
+  return true;
+}

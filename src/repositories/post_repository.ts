@@ -4,7 +4,7 @@ import { CURSOR_PAGING, type Cursor, type Page } from './paging';
 export const {
   useStoryPagesInfiniteQuery,
   useGalleryPagesInfiniteQuery,
-  useRecordStoryViewMutation,
+
   useDeletePostMutation,
 } = api
   .enhanceEndpoints({

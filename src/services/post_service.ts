@@ -35,11 +35,12 @@ function uploadDraftFile({ file, kind }: PostDraft): AppThunk<string> {
 
 /** Resolves with whether the draft was posted. After a failure it is kept, and the upload's state holds the error. */
 export function publishDraft(): AppThunk<boolean> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { flushStorage }) => {
     const draft = getState().postDraft;
     const { kind, caption, orderTag } = draft;
     dispatch(postUploadChanged({ status: 'uploading', progress: 0 }));
     try {
+      await flushStorage();
       const mediaId = draft.mediaId ?? (await dispatch(uploadDraftFile(draft)));
       const itemIds = orderTag?.dishes.filter(({ isTagged }) => isTagged).map(({ itemId }) => itemId);
       const body = { kind, caption, mediaId, orderId: orderTag?.orderId, itemIds };

@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { Chip } from '@/components/controls/chip';
 import { RoundButton } from '@/components/controls/round_button';
 import { Row } from '@/components/layout/stacks';
 import { ViewerFrame } from '@/components/media/viewer_frame';
-import type { Post } from '@/generated/api';
+import { useRecordStoryViewMutation, type Post } from '@/generated/api';
 import { useIsAppActive } from '@/hooks/use_is_app_active';
 import { goBack } from '@/lib/navigation';
 import { PostActionButton } from './post_action_button';
@@ -45,6 +45,10 @@ export function StorySlide({
   const [areViewsOpen, setAreViewsOpen] = useState(false);
   const [isReplying, setIsReplying] = useState(false);
   const [hasMediaFailed, setHasMediaFailed] = useState(false);
+  const [recordView] = useRecordStoryViewMutation();
+  useEffect(() => {
+    if (!story.isSeen) void recordView({ id: story.id });
+  }, [story.id, story.isSeen, recordView]);
 
   const header = (
     <>

@@ -8,12 +8,15 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 15_000;
+/** A new connection prepares and plans each statement again, so one outlasts a pause in traffic. */
+const IDLE_TIMEOUT_MS = 240_000;
 
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
   });
   // Without these listeners a dropped connection, idle or checked out, is an uncaught exception.
   pool.on('error', (error) => logger.debug({ err: error }, 'Idle database connection left the pool'));

@@ -36,7 +36,7 @@ export function WorkBanner({ subtitle, gradient, illustration, figures }: WorkBa
         </Column>
         <Illustration name={illustration} size={48} />
       </Row>
-      <Row isWrapping style={styles.figures}>
+      <Row gap="xl" isWrapping>
         {figures.map(({ label, value }) => (
           <Column key={label}>
             <AppText variant="name" isTabular>
@@ -52,5 +52,4 @@ export function WorkBanner({ subtitle, gradient, illustration, figures }: WorkBa
 
 const styles = StyleSheet.create({
   banner: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.banner },
-  figures: { columnGap: SPACING.xxl },
 });

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { Conversation, ConversationSkeleton } from '@/components/chat/conversation';
 import { Button } from '@/components/controls/button';
 import { UnderlineTabs } from '@/components/controls/underline_tabs';
@@ -76,6 +77,7 @@ function TicketConversation({ ticket }: { ticket: TicketDetail }): ReactElement 
   return (
     <Column isFlexible>
       <TicketActions ticket={ticket} />
+      <Divider />
       <QueryView query={useGetRoomQuery({ id: ticket.roomId })} skeleton={<ConversationSkeleton />}>
         {(room) => (
           <Conversation

@@ -197,6 +197,7 @@ CREATE TABLE "orders" (
 	"user_id" uuid NOT NULL,
 	"venue_id" uuid NOT NULL,
 	"venue_name" text NOT NULL,
+	"pickup_point" "cube",
 	"items" jsonb NOT NULL,
 	"mode" text NOT NULL,
 	"scheduled_for" timestamp (3) with time zone,
@@ -608,6 +609,7 @@ CREATE INDEX "orders_short_code_index" ON "orders" USING btree ("short_code");--
 CREATE INDEX "orders_user_id_id_index" ON "orders" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "orders_venue_id_status_index" ON "orders" USING btree ("venue_id","status");--> statement-breakpoint
 CREATE INDEX "orders_courier_id_status_index" ON "orders" USING btree ("courier_id","status");--> statement-breakpoint
+CREATE INDEX "orders_pickup_point_index" ON "orders" USING gist ("pickup_point") WHERE (courier_id is null and mode = 'delivery' and status in ('accepted', 'preparing', 'ready'));--> statement-breakpoint
 CREATE INDEX "orders_status_answer_due_at_index" ON "orders" USING btree ("status","answer_due_at");--> statement-breakpoint
 CREATE INDEX "split_shares_user_id_order_id_index" ON "split_shares" USING btree ("user_id","order_id");--> statement-breakpoint
 CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint

@@ -18,6 +18,6 @@ export function measureDistance(point: SQLWrapper, origin: SQLWrapper): SQL<numb
 }
 
 /** The bounding box lets the index stop at `radiusMeters`; the distance then cuts its corners. */
-export function matchWithinRadius(point: SQLWrapper, origin: SQLWrapper, radiusMeters: number): SQL {
+export function matchWithinRadius(point: SQLWrapper, origin: SQLWrapper, radiusMeters: SQLWrapper | number): SQL {
   return sql`(${point} <@ cube_enlarge(${origin}, ${radiusMeters}, 3) and ${measureDistance(point, origin)} <= ${radiusMeters})`;
 }

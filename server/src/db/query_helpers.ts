@@ -47,3 +47,11 @@ export function getOnlyRow<Row>(rows: Row[]): Row {
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
   return error instanceof Error && error.cause instanceof pg.DatabaseError && error.cause.constraint === constraintName;
 }
+
+/** Equals `{ ...row, ...fields }`, which Node 20 runs several times slower. For code that runs once per row of a list. */
+export function extendRow<Row extends object, Fields extends object>(
+  row: Row,
+  fields: Fields,
+): Omit<Row, keyof Fields> & Fields {
+  return Object.assign({}, row, fields);
+}

@@ -5,5 +5,6 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
  * Case, accents and apostrophes are ignored, and LIKE wildcards in `query` are literal.
  */
 export function matchSearchText(searchText: SQLWrapper, query: SQLWrapper | string): SQL {
-  return sql`${searchText} like to_search_pattern(${query})`;
+  // As a subquery the pattern is built once, instead of once for every row.
+  return sql`${searchText} like (select to_search_pattern(${query}))`;
 }

@@ -2,7 +2,7 @@ import { and, desc, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm'
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
 import type { TransactionContext } from '../../context/transaction.ts';
-import { definePreparedQueryVariants } from '../../db/query_helpers.ts';
+import { definePreparedQueryVariants, extendRow } from '../../db/query_helpers.ts';
 import { createNotFoundError } from '../../http/api_error.ts';
 import { matchUnblocked } from '../friends/friend_conditions.ts';
 import { getPublicMediaUrl } from '../media/media_urls.ts';
@@ -111,14 +111,13 @@ export function toBooking(
   const now = clock.getNow();
   const isHost = booking.userId === actor.id;
   const isStaff = isVenueStaff(actor, venue);
-  return {
-    ...booking,
+  return extendRow(booking, {
     hostName,
-    venue: { ...venue, coverThumbnailUrl: getPublicMediaUrl(config, venue.coverMediaId, 'thumbnail') },
+    venue: extendRow(venue, { coverThumbnailUrl: getPublicMediaUrl(config, venue.coverMediaId, 'thumbnail') }),
     note: isHost || isStaff ? booking.note : null,
     isUpcoming: isUpcoming(booking, now),
     cancellableUntil: getCancellationDeadline(booking.at),
     canCancel: isHost && isCancellable(booking, now),
     nextStatuses: isStaff ? listStaffStatuses(booking, now) : [],
-  };
+  });
 }

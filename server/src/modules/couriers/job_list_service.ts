@@ -1,15 +1,15 @@
-import { and, count, eq, gte, inArray, isNull, sql } from 'drizzle-orm';
+import { and, count, eq, gte, sql } from 'drizzle-orm';
 import { getDistance } from 'geolib';
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
-import { measureDistance, toEarthPoint } from '../../db/geography.ts';
-import { definePreparedQuery, getOnlyRow } from '../../db/query_helpers.ts';
+import { matchWithinRadius, measureDistance, toEarthPoint } from '../../db/geography.ts';
+import { definePreparedQuery, extendRow, getOnlyRow } from '../../db/query_helpers.ts';
 import type { Position } from '../../http/common_schemas.ts';
 import { getPublicMediaUrl } from '../media/media_urls.ts';
 import { calculateCashDue, toOrder } from '../orders/order_access.ts';
 import { listOrderRecords } from '../orders/order_queries.ts';
 import { cashCollectedSum } from '../orders/order_sums.ts';
-import { orders } from '../orders/order_tables.ts';
+import { isDeliveryOnOffer, orders } from '../orders/order_tables.ts';
 import { IN_KITCHEN_STATUSES } from '../orders/order_transitions.ts';
 import { getDayBounds, toCalendarDate } from '../system/calendar.ts';
 import { venues } from '../venues/venue_tables.ts';
@@ -19,7 +19,7 @@ import { MAX_ASSIGNED_ORDER_COUNT } from './job_assignment_service.ts';
 
 const MAX_OFFER_COUNT = 20;
 
-const pickupDistance = measureDistance(venues.earthPoint, toEarthPoint(sql.placeholder('lat'), sql.placeholder('lng')));
+const courierPoint = sql`(select ${toEarthPoint(sql.placeholder('lat'), sql.placeholder('lng'))})`;
 
 const prepareOfferQuery = definePreparedQuery((database) =>
   database
@@ -35,15 +35,8 @@ const prepareOfferQuery = definePreparedQuery((database) =>
     })
     .from(orders)
     .innerJoin(venues, eq(venues.id, orders.venueId))
-    .where(
-      and(
-        isNull(orders.courierId),
-        inArray(orders.status, IN_KITCHEN_STATUSES),
-        eq(orders.mode, 'delivery'),
-        sql`${pickupDistance} <= ${JOB_RADIUS_METERS}`,
-      ),
-    )
-    .orderBy(pickupDistance, orders.id)
+    .where(and(isDeliveryOnOffer, matchWithinRadius(orders.pickupPoint, courierPoint, JOB_RADIUS_METERS)))
+    .orderBy(measureDistance(orders.pickupPoint, courierPoint))
     .limit(MAX_OFFER_COUNT)
     .prepare('job_offers'),
 );
@@ -67,17 +60,18 @@ const prepareDayTotalsQuery = definePreparedQuery((database) =>
 
 async function listJobOffers({ database, config }: AppContext, position: Position): Promise<JobOffer[]> {
   const rows = await prepareOfferQuery(database).execute(position);
-  return rows.map(({ venue, address, items, status, payment, ...offer }) => ({
-    ...offer,
-    venueAddressLine: venue.addressLine,
-    venueCoverUrl: getPublicMediaUrl(config, venue.coverMediaId, 'thumbnail'),
-    pickupDistanceMeters: getDistance(position, venue),
-    deliveryDistanceMeters: address ? getDistance(venue, address) : 0,
-    isAddressApproximate: address?.isApproximate ?? false,
-    itemCount: items.reduce((itemCount, line) => itemCount + line.qty, 0),
-    cashDue: calculateCashDue(payment),
-    isReady: status === 'ready',
-  }));
+  return rows.map(({ venue, address, items, status, payment, ...offer }) =>
+    extendRow(offer, {
+      venueAddressLine: venue.addressLine,
+      venueCoverUrl: getPublicMediaUrl(config, venue.coverMediaId, 'thumbnail'),
+      pickupDistanceMeters: getDistance(position, venue),
+      deliveryDistanceMeters: address ? getDistance(venue, address) : 0,
+      isAddressApproximate: address?.isApproximate ?? false,
+      itemCount: items.reduce((itemCount, line) => itemCount + line.qty, 0),
+      cashDue: calculateCashDue(payment),
+      isReady: status === 'ready',
+    }),
+  );
 }
 
 export async function getCourierJobs(context: AppContext, courier: Actor): Promise<CourierJobs> {

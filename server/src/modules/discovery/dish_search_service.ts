@@ -1,6 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
-import { definePreparedQueryVariants } from '../../db/query_helpers.ts';
+import { definePreparedQueryVariants, extendRow } from '../../db/query_helpers.ts';
 import { matchSearchText } from '../../db/text_search.ts';
 import { getOffsetBounds, toOffsetPage, type Page } from '../../http/pagination.ts';
 import { getPublicMediaUrl } from '../media/media_urls.ts';
@@ -33,7 +33,8 @@ const prepareDishQuery = definePreparedQueryVariants((database, { isOpenOnly }: 
         matchSearchText(menuItems.searchText, sql.placeholder('query')),
       ),
     )
-    .orderBy(venueDistance, menuItems.id)
+    // Distance alone, so that the index supplies the order and the scan stops at a full page.
+    .orderBy(venueDistance)
     .limit(sql.placeholder('rowLimit'))
     .offset(sql.placeholder('offset')),
 );
@@ -45,9 +46,10 @@ export async function searchDishes(
 ): Promise<Page<Dish>> {
   const query = prepareDishQuery(database, { isOpenOnly: filter.isOpenOnly });
   const rows = await query.execute({ ...filter, ...getOffsetBounds(filter), now: clock.getNow() });
-  const dishes = rows.map((row) => ({
-    ...row,
-    photoThumbnailUrl: getPublicMediaUrl(config, row.photoMediaId, 'thumbnail'),
-  }));
+  const dishes = rows.map((row) =>
+    extendRow(row, {
+      photoThumbnailUrl: getPublicMediaUrl(config, row.photoMediaId, 'thumbnail'),
+    }),
+  );
   return toOffsetPage(dishes, filter);
 }

@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns';
 import type { AppConfig } from '../../context/app_config.ts';
 import type { AppContext } from '../../context/app_context.ts';
+import { extendRow } from '../../db/query_helpers.ts';
 import type { Page } from '../../http/pagination.ts';
 import { getPublicMediaUrl } from '../media/media_urls.ts';
 import { DEFAULT_PREPARATION_MINUTES, estimateTravelMinutes } from '../venues/delivery_rules.ts';
@@ -17,12 +18,11 @@ interface SectionRange {
 }
 
 function toVenueSummary(config: AppConfig, row: VenueListRow): VenueSummary {
-  return {
-    ...row,
+  return extendRow(row, {
     coverThumbnailUrl: getPublicMediaUrl(config, row.coverMediaId, 'thumbnail'),
     rating: calculateRating(row),
     etaMinutes: DEFAULT_PREPARATION_MINUTES + (row.isPickupOnly ? 0 : estimateTravelMinutes(row.distanceMeters)),
-  };
+  });
 }
 
 function listSectionRows(

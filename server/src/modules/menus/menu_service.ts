@@ -3,7 +3,7 @@ import type { AppConfig } from '../../context/app_config.ts';
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
 import { runTransaction, type TransactionContext } from '../../context/transaction.ts';
-import { definePreparedQuery, getOnlyRow } from '../../db/query_helpers.ts';
+import { definePreparedQuery, extendRow, getOnlyRow } from '../../db/query_helpers.ts';
 import { createNotFoundError } from '../../http/api_error.ts';
 import { replaceMedia } from '../media/media_attachment.ts';
 import { getPublicMediaUrl } from '../media/media_urls.ts';
@@ -22,11 +22,10 @@ const prepareMenuQuery = definePreparedQuery((database) =>
 );
 
 export function toMenuItem(config: AppConfig, row: MenuItemRow): MenuItem {
-  return {
-    ...row,
+  return extendRow(row, {
     photoUrl: getPublicMediaUrl(config, row.photoMediaId, 'full'),
     photoThumbnailUrl: getPublicMediaUrl(config, row.photoMediaId, 'thumbnail'),
-  };
+  });
 }
 
 /** Lists the menu in display order: the items of a category are adjacent. */

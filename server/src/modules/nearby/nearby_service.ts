@@ -4,7 +4,7 @@ import { NIL as NIL_UUID } from 'uuid';
 import type { AppContext } from '../../context/app_context.ts';
 import { runTransaction } from '../../context/transaction.ts';
 import { matchWithinRadius, measureDistance, toEarthPoint } from '../../db/geography.ts';
-import { definePreparedQuery } from '../../db/query_helpers.ts';
+import { definePreparedQuery, extendRow } from '../../db/query_helpers.ts';
 import type { Position } from '../../http/common_schemas.ts';
 import type { Page } from '../../http/pagination.ts';
 import { matchVisibleTo } from '../friends/friend_conditions.ts';
@@ -29,19 +29,26 @@ export function matchNearbyPosition(origin: SQLWrapper): SQL | undefined {
 const queryPoint = sql`(select ${toEarthPoint(sql.placeholder('lat'), sql.placeholder('lng'))})`;
 const distanceMeters = sql<number>`${measureDistance(mapPositions.earthPoint, queryPoint)}::int`;
 
+const isListable = and(
+  matchNearbyPosition(queryPoint),
+  ne(users.id, sql.placeholder('viewerId')),
+  matchVisibleTo(sql.placeholder('viewerId')),
+  sql`(${distanceMeters}, ${mapPositions.userId}) > (${sql.placeholder('afterDistance')}, ${sql.placeholder('afterId')})`,
+);
+
+// The index cannot order the users of one cell by id. It finds how far the page reaches, and only that circle is sorted.
+const pageRadius = sql`(select max(distance) + 1 from (
+  select ${measureDistance(mapPositions.earthPoint, queryPoint)} as distance
+  from ${mapPositions} join ${users} on ${users.id} = ${mapPositions.userId}
+  where ${isListable} order by distance limit ${sql.placeholder('rowLimit')}
+) as nearest_positions)`;
+
 const prepareNearbyQuery = definePreparedQuery((database) =>
   database
     .select({ ...personColumns, lat: mapPositions.lat, lng: mapPositions.lng, distanceMeters })
     .from(mapPositions)
     .innerJoin(users, eq(users.id, mapPositions.userId))
-    .where(
-      and(
-        matchNearbyPosition(queryPoint),
-        ne(users.id, sql.placeholder('viewerId')),
-        matchVisibleTo(sql.placeholder('viewerId')),
-        sql`(${distanceMeters}, ${mapPositions.userId}) > (${sql.placeholder('afterDistance')}, ${sql.placeholder('afterId')})`,
-      ),
-    )
+    .where(and(isListable, matchWithinRadius(mapPositions.earthPoint, queryPoint, pageRadius)))
     .orderBy(distanceMeters, mapPositions.userId)
     .limit(sql.placeholder('rowLimit'))
     .prepare('nearby_users'),
@@ -61,7 +68,7 @@ export async function listNearbyUsers(
     now: context.clock.getNow(),
     rowLimit: query.limit + 1,
   });
-  const items = rows.slice(0, query.limit).map((row) => ({ ...row, ...toPerson(context, viewerId, row) }));
+  const items = rows.slice(0, query.limit).map((row) => extendRow(row, toPerson(context, viewerId, row)));
   const lastItem = rows.length > query.limit ? items.at(-1) : undefined;
   return { items, nextCursor: lastItem ? `${lastItem.distanceMeters}_${lastItem.id}` : null };
 }

@@ -1,5 +1,6 @@
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
+import { extendRow } from '../../db/query_helpers.ts';
 import { createNotFoundError } from '../../http/api_error.ts';
 import { getPublicMediaUrl } from '../media/media_urls.ts';
 import { toUserSummary } from '../users/user_summary.ts';
@@ -55,13 +56,11 @@ export function toOrder(context: AppContext, actor: Actor, record: OrderRecord):
   const shares = seesShares ? record.shares.map((share) => toShare(context, actor.id, share)) : undefined;
   const address = seesAddress ? order.address : null;
 
-  return {
-    ...order,
-    venue: {
-      ...venue,
+  return extendRow(order, {
+    venue: extendRow(venue, {
       name: order.venueName,
       coverThumbnailUrl: getPublicMediaUrl(config, venue.coverMediaId, 'thumbnail'),
-    },
+    }),
     customerName: shares?.[0]?.user.name ?? customer.name,
     customerPhone: seesPhone ? customer.phone : null,
     address,
@@ -76,5 +75,5 @@ export function toOrder(context: AppContext, actor: Actor, record: OrderRecord):
     etaAt: estimateArrival(order, venue, now),
     canRate: roles.includes('customer') && isCompleted(order.status) && order.rating === null,
     nextStatuses: listNextStatuses(order, roles),
-  };
+  });
 }

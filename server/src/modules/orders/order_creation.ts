@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns';
 import type { TransactionContext } from '../../context/transaction.ts';
+import { toEarthPoint } from '../../db/geography.ts';
 import { getOnlyRow } from '../../db/query_helpers.ts';
 import { createReadableCode } from '../../db/readable_code.ts';
 import type { VenueRow } from '../venues/venue_tables.ts';
@@ -61,6 +62,7 @@ export async function insertOrder(
       shortCode: createReadableCode(SHORT_CODE_LENGTH),
       venueId: venue.id,
       venueName: venue.name,
+      pickupPoint: toEarthPoint(venue.lat, venue.lng),
       statusChangedAt: now,
       createdAt: now,
     })

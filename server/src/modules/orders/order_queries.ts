@@ -2,7 +2,7 @@ import { and, desc, eq, inArray, lt, lte, or, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context/app_context.ts';
 import type { TransactionContext } from '../../context/transaction.ts';
-import { definePreparedQueryVariants } from '../../db/query_helpers.ts';
+import { definePreparedQueryVariants, extendRow } from '../../db/query_helpers.ts';
 import { createNotFoundError } from '../../http/api_error.ts';
 import { users, type UserRow } from '../users/user_tables.ts';
 import { venues, type VenueRow } from '../venues/venue_tables.ts';
@@ -81,7 +81,7 @@ export async function listOrderRecords(
     context,
     rows.map(({ order }) => order),
   );
-  return rows.map((row) => ({ ...row, shares: shares.filter(({ orderId }) => orderId === row.order.id) }));
+  return rows.map((row) => extendRow(row, { shares: shares.filter(({ orderId }) => orderId === row.order.id) }));
 }
 
 export async function getOrderRecord(context: AppContext, orderId: string): Promise<OrderRecord> {

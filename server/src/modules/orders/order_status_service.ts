@@ -19,7 +19,7 @@ import { calculateDeadlines } from './order_deadlines.ts';
 import { lockOrderRecord, type OrderRecord } from './order_queries.ts';
 import type { StatusChange } from './order_schemas.ts';
 import { orders, orderStatusChanges, type OrderRow } from './order_tables.ts';
-import { isAborted, isCompleted, listNextStatuses, type OrderRole } from './order_transitions.ts';
+import { isAborted, isCompleted, isFinished, listNextStatuses, type OrderRole } from './order_transitions.ts';
 import { expireRequestedShares } from './share_queries.ts';
 
 /** Who makes a change. `id` is null for the server. */
@@ -63,6 +63,7 @@ async function getChangedColumns(
   if (change.status === 'accepted') {
     columns.preparationDueAt = addMinutes(now, change.preparationMinutes ?? DEFAULT_PREPARATION_MINUTES);
   }
+  if (isFinished(change.status)) columns.pickupPoint = null;
   if (isAborted(change.status) && !isReleasedToVenue(order, now)) columns.releaseAt = null;
   return columns;
 }

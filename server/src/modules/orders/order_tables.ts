@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createId, defineInstantColumn, defineMoneyColumn } from '../../db/columns.ts';
+import { defineEarthPointColumn } from '../../db/geography.ts';
 import { PAYMENT_METHODS } from '../payments/payment_methods.ts';
 import { users } from '../users/user_tables.ts';
 import { venues } from '../venues/venue_tables.ts';
@@ -10,6 +11,9 @@ import { ORDER_MODES, ORDER_STATUSES } from './order_transitions.ts';
 /** In a `hosted` split the organiser pays everything, and the others follow the order with shares of 0. */
 export const SPLIT_TYPES = ['equal', 'by_item', 'hosted'] as const;
 export type SplitType = (typeof SPLIT_TYPES)[number];
+
+/** Spelled out, because PostgreSQL matches a query to a partial index only by literal values. */
+export const isDeliveryOnOffer = sql`(courier_id is null and mode = 'delivery' and status in ('accepted', 'preparing', 'ready'))`;
 
 export const orders = pgTable(
   'orders',
@@ -24,6 +28,8 @@ export const orders = pgTable(
       .notNull()
       .references(() => venues.id),
     venueName: text().notNull(),
+    /** Where an unfinished order is collected, so that an index finds the nearest ones on offer. */
+    pickupPoint: defineEarthPointColumn(),
     items: jsonb().$type<OrderLine[]>().notNull(),
     mode: text({ enum: ORDER_MODES }).notNull(),
     scheduledFor: defineInstantColumn(),
@@ -63,6 +69,7 @@ export const orders = pgTable(
     index().on(table.userId, table.id),
     index().on(table.venueId, table.status),
     index().on(table.courierId, table.status),
+    index().using('gist', table.pickupPoint).where(isDeliveryOnOffer),
     index().on(table.status, table.answerDueAt),
     check('orders_total', sql`${table.total} = ${table.subtotal} - ${table.discount} + ${table.deliveryFee}`),
     check('orders_discount_range', sql`${table.discount} between 0 and ${table.subtotal}`),

@@ -1,5 +1,6 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
+import { extendRow } from '../../db/query_helpers.ts';
 import { matchVisibleTo } from '../friends/friend_conditions.ts';
 import { mediaColumns, toMedia, type MediaColumns } from '../media/media_urls.ts';
 import { users } from '../users/user_tables.ts';
@@ -33,12 +34,11 @@ export function toMessage(
   const readers = members.filter(
     ({ id, lastReadSequence }) => id !== message.senderId && lastReadSequence >= message.sequence,
   );
-  return {
-    ...message,
+  return extendRow(message, {
     senderName,
     media,
     mediaUrl: media?.url ?? null,
     card: message.cardType && message.cardId ? { type: message.cardType, id: message.cardId } : null,
     readBy: readers.map(({ id }) => id),
-  };
+  });
 }

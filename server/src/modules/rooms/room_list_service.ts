@@ -1,7 +1,7 @@
 import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
-import { definePreparedQuery, definePreparedQueryVariants, getOnlyRow } from '../../db/query_helpers.ts';
+import { definePreparedQuery, definePreparedQueryVariants, extendRow, getOnlyRow } from '../../db/query_helpers.ts';
 import { getNewestFirstBounds, toCursorPage, type Page, type PageQuery } from '../../http/pagination.ts';
 import { media } from '../media/media_tables.ts';
 import type { UnreadCount } from '../notifications/notification_schemas.ts';
@@ -70,12 +70,11 @@ interface RoomOverview extends Pick<RoomRecord, 'room' | 'members'>, Omit<Messag
 
 function toRoom(context: AppContext, viewerId: string, overview: RoomOverview): Room {
   const { room, members, message, unreadCount } = overview;
-  return {
-    ...room,
+  return extendRow(room, {
     unreadCount,
-    members: members.map((member) => ({ ...member, ...toUserSummary(context, viewerId, member) })),
+    members: members.map((member) => extendRow(member, toUserSummary(context, viewerId, member))),
     lastMessage: message && toMessage(context, viewerId, { ...overview, message }, members),
-  };
+  });
 }
 
 export async function getRoom(context: AppContext, actor: Actor, roomId: string): Promise<Room> {

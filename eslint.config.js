@@ -44,6 +44,15 @@ module.exports = defineConfig(
   },
   {
     files: ['src/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Import date-fns/<function>; Metro bundles all that an index exports.' },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
     ignores: ['**/*.web.{ts,tsx}'],
     rules: { 'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator'] },
   },

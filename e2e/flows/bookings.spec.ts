@@ -11,7 +11,7 @@ test('a customer books a table, and sees staff confirm it with its discount', as
   const page = await openApp(customer, `/venues/${venue.id}`);
   const staffPage = await openApp(staff, '/staff');
 
-  await getButton(page, 'Book a table, 15% off').click();
+  await getButton(page, 'Book a table · 15% off').click();
   await page.getByRole('radio', { name: /day, / }).nth(2).click();
   await page.getByRole('radio', { name: 'Evening' }).click();
   await page.getByRole('radio', { name: '7:30 PM' }).click();

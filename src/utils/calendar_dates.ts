@@ -1,5 +1,7 @@
 // Arithmetic on calendar dates written as `YYYY-MM-DD`.
-import { addDays, lightFormat, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 export function addCalendarDays(calendarDate: string, dayCount: number): string {
   return lightFormat(addDays(parseISO(calendarDate), dayCount), 'yyyy-MM-dd');

@@ -1,5 +1,6 @@
 import { argbFromHex, hexFromArgb, TonalPalette } from '@material/material-color-utilities';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { ComponentProps } from 'react';
+import type { PaperProvider } from 'react-native-paper';
 import {
   ACCENT_SEED_COLORS,
   DARK_COLORS,
@@ -35,13 +36,12 @@ export function buildTheme(accent: AccentName, isDark: boolean): Theme {
   };
 }
 
-export function toPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+/** Gives every colour that the Paper components in use read. Importing Paper's own themes would bundle all of Paper. */
+export function toPaperTheme({ isDark, colors }: Theme): ComponentProps<typeof PaperProvider>['theme'] {
   const { raised } = colors;
   return {
-    ...baseTheme,
+    dark: isDark,
     colors: {
-      ...baseTheme.colors,
       ...colors,
       surface: colors.background,
       onSurface: colors.text,

@@ -1,4 +1,5 @@
-import { differenceInMinutes, isSameDay } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { Message } from '@/generated/api';
 import type { OutboxMessage } from '@/store/outbox_slice';
 

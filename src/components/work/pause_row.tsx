@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { useState, type ReactElement } from 'react';
 import { Sheet } from '@/components/overlays/sheet';
 import { SettingsGroup } from '@/components/rows/settings_group';

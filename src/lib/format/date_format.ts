@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, differenceInMinutes, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { parseISO } from 'date-fns/parseISO';
 import { deviceLocale } from './device_locale';
 
 type Instant = Date | string | number;

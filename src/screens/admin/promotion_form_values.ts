@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import type { CreatePromotionApiArg, Level, ManagedPromotion } from '@/generated/api';
 import { toCalendarDate } from '@/lib/format/date_format';
 import { addCalendarDays } from '@/utils/calendar_dates';

@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/controls/button';
 import { DateStrip } from '@/components/controls/date_strip';

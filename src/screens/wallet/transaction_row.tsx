@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Column } from '@/components/layout/stacks';

@@ -1,1 +1,3 @@
-export { ExportsScreen as default } from '@/screens/admin/exports_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('ExportsScreen');

@@ -1,1 +1,3 @@
-export { AdminScreen as default } from '@/screens/admin/admin_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('AdminScreen');

@@ -1,1 +1,3 @@
-export { RolesScreen as default } from '@/screens/admin/roles_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('RolesScreen');

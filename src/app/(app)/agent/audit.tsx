@@ -1,1 +1,3 @@
-export { AuditScreen as default } from '@/screens/agent/audit_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('AuditScreen');

@@ -1,1 +1,3 @@
-export { AgentScreen as default } from '@/screens/agent/agent_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('AgentScreen');

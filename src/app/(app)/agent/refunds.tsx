@@ -1,1 +1,3 @@
-export { FailingRefundsScreen as default } from '@/screens/agent/failing_refunds_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('FailingRefundsScreen');

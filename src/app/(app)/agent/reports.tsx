@@ -1,1 +1,3 @@
-export { ReportQueueScreen as default } from '@/screens/agent/report_queue_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('ReportQueueScreen');

@@ -1,1 +1,3 @@
-export { AgentSearchScreen as default } from '@/screens/agent/agent_search_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('AgentSearchScreen');

@@ -1,1 +1,3 @@
-export { ClaimQueueScreen as default } from '@/screens/student/claim_queue_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('ClaimQueueScreen');

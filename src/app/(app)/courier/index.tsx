@@ -1,1 +1,3 @@
-export { CourierScreen as default } from '@/screens/courier/courier_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('CourierScreen');

@@ -1,1 +1,3 @@
-export { StaffBookingsScreen as default } from '@/screens/staff/staff_bookings_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('StaffBookingsScreen');

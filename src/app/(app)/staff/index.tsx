@@ -1,1 +1,3 @@
-export { StaffScreen as default } from '@/screens/staff/staff_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('StaffScreen');

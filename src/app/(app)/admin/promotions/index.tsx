@@ -1,1 +1,3 @@
-export { PromotionListScreen as default } from '@/screens/admin/promotion_list_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('PromotionListScreen');

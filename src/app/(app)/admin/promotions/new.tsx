@@ -1,1 +1,3 @@
-export { NewPromotionScreen as default } from '@/screens/admin/promotion_form_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('NewPromotionScreen');

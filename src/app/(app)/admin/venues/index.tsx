@@ -1,1 +1,3 @@
-export { AdminVenuesScreen as default } from '@/screens/admin/admin_venues_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('AdminVenuesScreen');

@@ -1,1 +1,3 @@
-export { AgentOrderScreen as default } from '@/screens/agent/agent_order_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('AgentOrderScreen');

@@ -1,1 +1,3 @@
-export { TicketScreen as default } from '@/screens/agent/ticket_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('TicketScreen');

@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '@/screens/agent/account_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('AccountScreen');

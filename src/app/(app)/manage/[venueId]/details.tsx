@@ -1,1 +1,3 @@
-export { VenueDetailsScreen as default } from '@/screens/venue_management/venue_form_screens';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('VenueDetailsScreen');

@@ -1,1 +1,3 @@
-export { OpeningHoursScreen as default } from '@/screens/venue_management/opening_hours_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('OpeningHoursScreen');

@@ -1,1 +1,3 @@
-export { MenuImportScreen as default } from '@/screens/venue_management/menu_import_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('MenuImportScreen');

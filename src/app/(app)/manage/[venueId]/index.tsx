@@ -1,1 +1,3 @@
-export { VenueSettingsScreen as default } from '@/screens/venue_management/venue_settings_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('VenueSettingsScreen');

@@ -1,1 +1,3 @@
-export { ItemFormScreen as default } from '@/screens/venue_management/item_form_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('ItemFormScreen');

@@ -1,1 +1,3 @@
-export { MenuEditorScreen as default } from '@/screens/venue_management/menu_editor_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('MenuEditorScreen');

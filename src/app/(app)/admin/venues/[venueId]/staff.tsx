@@ -1,1 +1,3 @@
-export { VenueStaffScreen as default } from '@/screens/admin/venue_staff_screen';
+import { loadWorkScreen } from '@/screens/shell/load_work_screen';
+
+export default loadWorkScreen('VenueStaffScreen');

@@ -1,0 +1,26 @@
+// One module, so that the work modes are one chunk: code that two chunks share is loaded at start.
+export { AdminScreen } from '@/screens/admin/admin_screen';
+export { AdminVenuesScreen } from '@/screens/admin/admin_venues_screen';
+export { ExportsScreen } from '@/screens/admin/exports_screen';
+export { EditPromotionScreen, NewPromotionScreen } from '@/screens/admin/promotion_form_screen';
+export { PromotionListScreen } from '@/screens/admin/promotion_list_screen';
+export { RolesScreen } from '@/screens/admin/roles_screen';
+export { VenueStaffScreen } from '@/screens/admin/venue_staff_screen';
+export { AccountScreen } from '@/screens/agent/account_screen';
+export { AgentOrderScreen } from '@/screens/agent/agent_order_screen';
+export { AgentScreen } from '@/screens/agent/agent_screen';
+export { AgentSearchScreen } from '@/screens/agent/agent_search_screen';
+export { AuditScreen } from '@/screens/agent/audit_screen';
+export { FailingRefundsScreen } from '@/screens/agent/failing_refunds_screen';
+export { ReportQueueScreen } from '@/screens/agent/report_queue_screen';
+export { TicketScreen } from '@/screens/agent/ticket_screen';
+export { CourierScreen } from '@/screens/courier/courier_screen';
+export { StaffBookingsScreen } from '@/screens/staff/staff_bookings_screen';
+export { StaffScreen } from '@/screens/staff/staff_screen';
+export { ClaimQueueScreen } from '@/screens/student/claim_queue_screen';
+export { ItemFormScreen } from '@/screens/venue_management/item_form_screen';
+export { MenuEditorScreen } from '@/screens/venue_management/menu_editor_screen';
+export { MenuImportScreen } from '@/screens/venue_management/menu_import_screen';
+export { OpeningHoursScreen } from '@/screens/venue_management/opening_hours_screen';
+export { NewVenueScreen, VenueDetailsScreen } from '@/screens/venue_management/venue_form_screens';
+export { VenueSettingsScreen } from '@/screens/venue_management/venue_settings_screen';

@@ -13,6 +13,15 @@ import { seedUpload } from './seed_photos.ts';
 
 const AVATAR_COLORS = ['ffd9b8', 'ffe9a8', 'c5ead9', 'fccfd8', 'cfdefa', 'e0d2f8'];
 
+const HAIR_BY_ACCOUNT: Partial<Record<string, notionists.Options['hair']>> = {
+  customer: ['variant47'],
+  friend: ['variant33'],
+  priya: ['variant37'],
+  kenji: ['variant21'],
+  agent: ['variant45'],
+  courier: ['variant27'],
+};
+
 const FRIENDS_BY_ACCOUNT: [AccountKey, AccountKey[]][] = [
   ['customer', ['friend', 'priya', 'jonas', 'amara']],
   ['friend', ['priya', 'jonas', 'lucia', 'staff']],
@@ -38,6 +47,8 @@ const MAP_SPOTS: [AccountKey, distanceMeters: number, bearing: number][] = [
 async function seedAvatar(context: DevContext, key: string, userId: string): Promise<void> {
   const options = {
     seed: key,
+    ...(key in HAIR_BY_ACCOUNT && { hair: HAIR_BY_ACCOUNT[key] }),
+    lips: ['variant03' as const],
     size: 320,
     scale: 120,
     beardProbability: 0,

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { getBody } from '../support/api_client.ts';
 import { createFriend } from '../support/friend_factories.ts';
+import { uploadPhoto } from '../support/media_factories.ts';
 import { listIds, showOnMap } from '../support/post_factories.ts';
 import { startTestServer } from '../support/test_server.ts';
 import { createUser, signIn } from '../support/user_factories.ts';
@@ -115,6 +116,12 @@ describe('a block', () => {
   it('is listed for its author only', async () => {
     const { blocker, blocked } = await createBlock();
     expect([await listIds(blocker, '/blocks'), await listIds(blocked, '/blocks')]).toEqual([[blocked.id], []]);
+  });
+
+  it('lists no avatar, since its file is no longer served', async () => {
+    const { blocker, blocked } = await createBlock();
+    await getBody(blocked.patch('/me', { avatarMediaId: (await uploadPhoto(blocked)).id }));
+    expect((await getBody(blocker.get('/blocks'))).items).toMatchObject([{ avatarUrl: null }]);
   });
 
   it('cannot be lifted by the blocked user', async () => {

@@ -3,9 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { READING_WIDTH_STYLE } from '@/components/layout/reading_width';
 import { Column } from '@/components/layout/stacks';
-import { SPACING } from '@/constants/layout';
+import { DIALOG_WIDTH, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/use_theme';
 
 interface ViewerFrameProps {
@@ -29,7 +28,7 @@ export function ViewerFrame({ header, footer, isOnTop = true, children }: Viewer
       </Column>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.bar, { bottom: insets.bottom }]}>
-          <Column gap="sm" style={[styles.controls, READING_WIDTH_STYLE]}>
+          <Column gap="sm" style={[styles.controls, styles.footer]}>
             {footer}
           </Column>
         </KeyboardStickyView>
@@ -41,5 +40,6 @@ export function ViewerFrame({ header, footer, isOnTop = true, children }: Viewer
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1, overflow: 'hidden', backgroundColor: colors.media },
   bar: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  footer: { width: '100%', maxWidth: DIALOG_WIDTH, alignSelf: 'center' },
   controls: { padding: SPACING.md, pointerEvents: 'box-none' },
 }));

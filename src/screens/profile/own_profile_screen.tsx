@@ -5,15 +5,14 @@ import { Screen } from '@/components/layout/screen';
 import { EmptyState } from '@/components/states/empty_state';
 import { useGetProfileQuery } from '@/generated/api';
 import { useAccount } from '@/hooks/use_account';
-import { useAppDispatch } from '@/hooks/use_app_store';
-import { postDraftChanged } from '@/store/post_draft_slice';
+import { usePostStarter } from '@/hooks/use_post_starter';
 import { AccountLinks } from './account_links';
 import { ProfileGallery } from './profile_gallery';
 import { ProfileSummary } from './profile_summary';
 import { WorkModeTiles } from './work_mode_tiles';
 
 export function OwnProfileScreen(): ReactElement {
-  const dispatch = useAppDispatch();
+  const startPost = usePostStarter();
   const account = useAccount();
   const profile = useGetProfileQuery({ id: account.id }).data;
   const statistics = [
@@ -21,12 +20,6 @@ export function OwnProfileScreen(): ReactElement {
     { label: 'Friends', value: profile?.friendCount },
     { label: 'Orders', value: account.completedOrders },
   ];
-
-  function startGalleryPost(): void {
-    dispatch(postDraftChanged({ kind: 'gallery' }));
-    router.push('/new-post');
-  }
-
   const actions = (
     <>
       <RoundButton icon="create-outline" label="Edit profile" onPress={() => router.push('/profile/edit')} />
@@ -38,7 +31,7 @@ export function OwnProfileScreen(): ReactElement {
       illustration="plate"
       title="Your gallery is empty"
       hint="Keep your best meals here, so that others can get to know you."
-      action={{ label: 'Add a post', onPress: startGalleryPost }}
+      action={{ label: 'Add a post', onPress: () => startPost({ kind: 'gallery' }) }}
     />
   );
   return (

@@ -2,12 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/controls/button';
 import { Screen } from '@/components/layout/screen';
+import { Column, Row } from '@/components/layout/stacks';
 import { FriendAction } from '@/components/people/friend_action';
 import { EmptyState } from '@/components/states/empty_state';
 import { Notice } from '@/components/states/notice';
 import { QueryView } from '@/components/states/query_view';
 import { ScreenSkeleton } from '@/components/states/skeleton';
 import { LEVEL_NAMES } from '@/components/visuals/level_badge';
+import { Tag } from '@/components/visuals/tag';
 import { useGetProfileQuery, type Profile } from '@/generated/api';
 import { useAccount } from '@/hooks/use_account';
 import { useChatOpener } from '@/hooks/use_chat_opener';
@@ -37,15 +39,24 @@ function UserProfile({ profile }: { profile: Profile }): ReactElement {
       }
     >
       <ProfileSummary profile={profile} statistics={statistics} />
-      {profile.relationship === 'friend' && (
-        <Notice tone="success" icon="people" message={`You and ${firstName} are friends`} />
-      )}
+
       {profile.relationship === 'incoming' && (
         <Notice icon="person-add" message={`${firstName} wants to be your friend`} />
       )}
       {profile.relationship === 'outgoing' && <Notice tone="neutral" icon="time" message="Friend request sent" />}
       {profile.relationship === 'friend' && (
-        <Button label="Message" icon="chatbubble" isBusy={isOpening} onPress={() => openDirectChat(profile.id)} />
+        <Row gap="md">
+          <Column isFlexible>
+            <Button
+              label="Message"
+              icon="chatbubble"
+              isCompact
+              isBusy={isOpening}
+              onPress={() => openDirectChat(profile.id)}
+            />
+          </Column>
+          <Tag label="You're friends" icon="people" tone="success" />
+        </Row>
       )}
       <FriendAction person={profile} />
     </ProfileGallery>

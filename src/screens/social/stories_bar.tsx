@@ -10,6 +10,7 @@ import { RADII, SPACING } from '@/constants/layout';
 import type { ColorName } from '@/constants/theme';
 import { useListStoryAuthorsQuery } from '@/generated/api';
 import { useAccount } from '@/hooks/use_account';
+import { usePostStarter } from '@/hooks/use_post_starter';
 import { useTheme } from '@/hooks/use_theme';
 import { getFirstName } from '@/utils/text';
 import { useExpiryRefresh } from './use_expiry_refresh';
@@ -43,6 +44,7 @@ function StoryButton({ label, caption, ringColor, onPress, children }: StoryButt
 }
 
 export function StoriesBar(): ReactElement {
+  const startPost = usePostStarter();
   const account = useAccount();
   const authors = useListStoryAuthorsQuery(undefined, useExpiryRefresh()).data?.items ?? [];
   return (
@@ -52,7 +54,7 @@ export function StoriesBar(): ReactElement {
           label="Add story"
           caption="Add story"
           ringColor="background"
-          onPress={() => router.push('/new-post')}
+          onPress={() => startPost({ kind: 'story' })}
         >
           <IconBadge icon="add" size={AVATAR_SIZE} />
         </StoryButton>

@@ -10,6 +10,7 @@ import { IconBadge } from '@/components/visuals/icon_badge';
 import { api, useListFriendsQuery } from '@/generated/api';
 import { useAppDispatch, useAppSelector } from '@/hooks/use_app_store';
 import { useLayout } from '@/hooks/use_layout';
+import { usePostStarter } from '@/hooks/use_post_starter';
 import { useStoryPagesInfiniteQuery } from '@/repositories/post_repository';
 import { NoFriendsState } from './friend_suggestions';
 import { useExpiryRefresh } from './use_expiry_refresh';
@@ -31,6 +32,7 @@ function DraftTile(): ReactElement {
 }
 
 function NoStoriesState(): ReactElement {
+  const startPost = usePostStarter();
   const friendQuery = useListFriendsQuery({ limit: 1 });
   if (friendQuery.isLoading) return <MasonrySkeleton />;
   if (friendQuery.data?.items.length === 0) return <NoFriendsState />;
@@ -39,7 +41,7 @@ function NoStoriesState(): ReactElement {
       illustration="plate"
       title="No stories right now"
       hint="Stories from you and your friends stay here for 24 hours."
-      action={{ label: 'Share what you ate', onPress: () => router.push('/new-post') }}
+      action={{ label: 'Share what you ate', onPress: () => startPost({ kind: 'story' }) }}
     />
   );
 }
@@ -51,7 +53,7 @@ export function StoryFeed(): ReactElement {
   const query = useStoryPagesInfiniteQuery(undefined, useExpiryRefresh());
 
   function refreshFeedAndBar(): unknown {
-    dispatch(api.util.prefetch('listStoryAuthors', undefined, { force: true }));
+    void dispatch(api.util.prefetch('listStoryAuthors', undefined, { force: true }));
     return query.refetch();
   }
 

@@ -57,8 +57,10 @@ export async function listRelatedUsers(
     query,
     rowLimit: limit + 1,
   });
+  // A blocked user's avatar is not served.
+  const visibleRows = listName === 'blocked' ? rows.map((row) => ({ ...row, avatarMediaId: null })) : rows;
   return toPage(
-    rows.map((row) => toUserSummary(context, viewerId, row)),
+    visibleRows.map((row) => toUserSummary(context, viewerId, row)),
     limit,
   );
 }

@@ -1,4 +1,5 @@
-import { createFieldError, type ApiError } from '../../http/api_error.ts';
+import { ApiError, createFieldError } from '../../http/api_error.ts';
+import { isSystemError } from '../../http/multipart.ts';
 import type { MediaPurpose } from './media_tables.ts';
 
 export const BYTES_PER_MB = 1024 * 1024;
@@ -14,4 +15,10 @@ export function createFileSizeError(maxMegabytes: number): ApiError {
 
 export function createDamagedFileError(): ApiError {
   return createFieldError('file_damaged', 'file', 'Is truncated or corrupt');
+}
+
+/** A decoder's failure is the file's fault. A failure of the disk is not, and is thrown again. */
+export function toFileRefusal(error: unknown): ApiError {
+  if (isSystemError(error)) throw error;
+  return error instanceof ApiError ? error : createDamagedFileError();
 }

@@ -3,10 +3,9 @@ import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
 import { createId } from '../../db/columns.ts';
 import { getOnlyRow } from '../../db/query_helpers.ts';
-import { ApiError, createFieldError, createNotFoundError } from '../../http/api_error.ts';
-import { isSystemError } from '../../http/multipart.ts';
+import { createFieldError, createNotFoundError } from '../../http/api_error.ts';
 import { matchPendingUpload } from './media_attachment.ts';
-import { createDamagedFileError, PHOTO_CONTENT_TYPE, VIDEO_PURPOSES } from './media_rules.ts';
+import { PHOTO_CONTENT_TYPE, toFileRefusal, VIDEO_PURPOSES } from './media_rules.ts';
 import type { Media } from './media_schemas.ts';
 import { media, type MediaPurpose, type MediaRow } from './media_tables.ts';
 import { toMedia } from './media_urls.ts';
@@ -18,10 +17,6 @@ const UNATTACHED_LIFETIME_HOURS = 24;
 interface Upload {
   uploaderId: string;
   purpose?: MediaPurpose;
-}
-
-function throwConversionError(error: unknown): never {
-  throw error instanceof ApiError || isSystemError(error) ? error : createDamagedFileError();
 }
 
 /** The row is written before its files, so that a crash between the two leaves no file that nothing would delete. */
@@ -42,7 +37,11 @@ async function convertPhotoFile(file: ReceivedFile): Promise<ConvertedPhoto> {
   if (file.mediaType !== 'photo')
     throw createFieldError('file_type_unsupported', 'file', 'Expected a photo, received a video');
   const { convertPhoto, openPhoto } = await import('./photo_conversion.ts');
-  return openPhoto(file.path).then(convertPhoto).catch(throwConversionError);
+  return openPhoto(file.path)
+    .then(convertPhoto)
+    .catch((error: unknown) => {
+      throw toFileRefusal(error);
+    });
 }
 
 export async function writePhotoFiles(
@@ -69,9 +68,9 @@ export async function storePhoto(context: AppContext, upload: Upload, photo: Con
 }
 
 async function storeVideo(context: AppContext, upload: Upload, file: ReceivedFile): Promise<MediaRow> {
-  const { convertVideo } = await import('./video_conversion.ts');
+  const { convertVideo } = await import('./video_pool.ts');
   const outputPath = `${file.path}_converted`;
-  const video = await convertVideo(file.path, outputPath).catch(throwConversionError);
+  const video = await convertVideo({ inputPath: file.path, outputPath });
   const row = await insertUpload(context, { ...upload, ...video, mediaType: 'video' });
   await context.mediaStorage.moveFile(row.id, 'full', outputPath);
   return row;

@@ -10,8 +10,8 @@ import {
   WEBM,
   WebMOutputFormat,
 } from 'mediabunny';
-import { createFieldError } from '../../http/api_error.ts';
-import { BYTES_PER_MB, createDamagedFileError } from './media_rules.ts';
+import { createFieldError, type ApiError } from '../../http/api_error.ts';
+import { BYTES_PER_MB, createDamagedFileError, toFileRefusal } from './media_rules.ts';
 
 const MAX_DURATION_SECONDS = 60;
 /** A camera that stops at the limit overshoots it by a few frames. */
@@ -23,6 +23,17 @@ interface VideoProperties {
   height: number;
   durationSeconds: number;
 }
+
+export interface VideoTask {
+  inputPath: string;
+  outputPath: string;
+}
+
+export type ConvertedVideo = VideoProperties & { contentType: string };
+
+/** A refusal is returned as data, because an error loses its class and fields between threads. */
+export type VideoOutcome =
+  { video: ConvertedVideo } | { refusal: Pick<ApiError, 'code' | 'message' | 'errors' | 'parameters'> };
 
 async function readVideo<Result>(path: string, readInput: (input: Input) => Promise<Result>): Promise<Result> {
   const input = new Input({
@@ -67,10 +78,7 @@ async function copyTracks(input: Input, outputPath: string): Promise<string> {
   return format.mimeType;
 }
 
-export function convertVideo(
-  inputPath: string,
-  outputPath: string,
-): Promise<VideoProperties & { contentType: string }> {
+function convertVideo({ inputPath, outputPath }: VideoTask): Promise<ConvertedVideo> {
   return readVideo(inputPath, async (input) => {
     // Measuring first refuses a long video before anything is copied.
     await measureVideo(input);
@@ -79,4 +87,13 @@ export function convertVideo(
     const contentType = await copyTracks(input, outputPath);
     return { ...(await readVideo(outputPath, measureVideo)), contentType };
   });
+}
+
+export default async function handleVideoTask(task: VideoTask): Promise<VideoOutcome> {
+  try {
+    return { video: await convertVideo(task) };
+  } catch (error) {
+    const { code, message, errors, parameters } = toFileRefusal(error);
+    return { refusal: { code, message, errors, parameters } };
+  }
 }

@@ -64,19 +64,17 @@ function VerificationFlow({ verification }: { verification: StudentVerification 
   const { eligibleUntil, latestClaim } = verification;
   const needsCard = eligibleUntil === null && latestClaim?.status !== 'pending';
   const footer = (
-    <>
-      <Button
-        label={needsCard ? 'Scan my card' : 'Scan another card'}
-        icon="scan"
-        variant={needsCard ? 'primary' : 'tonal'}
-        onPress={() => setStep({ name: 'camera' })}
-      />
-      <Button label="Choose a photo" variant="text" isCompact onPress={pickCard} />
-    </>
+    <Button
+      label={needsCard ? 'Scan my card' : 'Scan another card'}
+      icon="scan"
+      variant={needsCard ? 'primary' : 'tonal'}
+      onPress={() => setStep({ name: 'camera' })}
+    />
   );
   return (
     <ScrollContent footer={footer}>
       <VerificationStatus verification={verification} />
+      <Button label="Choose a photo" icon="images-outline" variant="text" onPress={pickCard} />
       <Suspense>{step.name === 'camera' && <CardCamera onCapture={readCard} onClose={showStatus} />}</Suspense>
     </ScrollContent>
   );

@@ -78,3 +78,9 @@ it('stops serving a photo to a member who left', async () => {
   await getBody(ben.post(`/rooms/${room.id}/leave`));
   expect(await getFileStatus(mediaUrl)).toBe(404);
 });
+
+it('refuses a reply to a story that the sender may not see', async () => {
+  const { ben, cleo, room } = await createGroupChat(server);
+  const story = await getBody(cleo.post('/posts', { kind: 'story', mediaId: (await uploadPhoto(cleo)).id }));
+  expect((await requestMessage(ben, room, { card: { type: 'story', id: story.id } })).status).toBe(404);
+});

@@ -14,12 +14,14 @@ test('a group order', async ({ serverUrl, openApp }) => {
   await captureScreen(page, 'group_order_room_choice');
 
   await page.goto(`/chats/${room.id}`);
+  await getButton(page, /^Lock and check out/).waitFor();
   await captureScreen(page, 'group_order_card');
 
   await getButton(page, /^Order together/).click();
   await captureScreen(page, 'group_order_venue_choice');
 
   const memberPage = await openApp({ accountName: 'friend' }, `/group-orders/${id}/menu`);
+  await getButton(memberPage, /^Add Shoyu ramen/).waitFor();
   await captureScreen(memberPage, 'group_order_menu');
 
   await getButton(memberPage, 'Group cart').click();
@@ -31,6 +33,7 @@ test('a group order', async ({ serverUrl, openApp }) => {
 
   await getButton(page, 'Ask friends to pay').click();
   await memberPage.goto(`/chats/${room.id}`);
+  await getButton(memberPage, /^Pay your share/).waitFor();
   await captureScreen(memberPage, 'group_order_card_paying');
 
   await host.api.post('/dev/clock', { advanceSeconds: 900 });

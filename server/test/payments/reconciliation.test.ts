@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { getBody } from '../support/api_client.ts';
 import { createScenario, requestOrder } from '../support/order_factories.ts';
 import {
   addPayPalFault,

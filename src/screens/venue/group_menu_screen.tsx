@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/controls/button';
+import { RoundButton } from '@/components/controls/round_button';
 import { FloatingDock } from '@/components/layout/floating_dock';
 import { Screen } from '@/components/layout/screen';
 import { Column, Row } from '@/components/layout/stacks';
@@ -32,27 +33,23 @@ function GroupCartButtons({ groupOrder }: { groupOrder: GroupOrder }): ReactElem
   const { showError } = useFeedback();
   const ownMember = useOwnMember(groupOrder);
   const [setReadiness, { isLoading }] = useSetGroupOrderReadinessMutation();
+  const openCart = (): void => router.dismissTo(`/group-orders/${id}`);
+  if (status !== 'open' || !ownMember?.lines.length) {
+    return <Button label="Group cart" icon="people" variant="tonal" style={styles.button} onPress={openCart} />;
+  }
   return (
-    <Row isWrapping>
+    <Row>
+      <RoundButton label="Group cart" icon="people" variant="raised" iconColor="primary" size={50} onPress={openCart} />
       <Button
-        label="Group cart"
-        icon="people"
-        variant="tonal"
+        label={`I'm ready · ${formatMoney(ownMember.subtotal)}`}
+        isBusy={isLoading}
         style={styles.button}
-        onPress={() => router.dismissTo(`/group-orders/${id}`)}
+        onPress={() =>
+          setReadiness({ id, body: { isReady: true } })
+            .unwrap()
+            .then(goBack, showError)
+        }
       />
-      {status === 'open' && ownMember && ownMember.lines.length > 0 && (
-        <Button
-          label={`I'm ready · ${formatMoney(ownMember.subtotal)}`}
-          isBusy={isLoading}
-          style={styles.button}
-          onPress={() =>
-            setReadiness({ id, body: { isReady: true } })
-              .unwrap()
-              .then(goBack, showError)
-          }
-        />
-      )}
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READING_WIDTH_STYLE } from '@/components/layout/reading_width';
 import { QueryView, type QueryResult } from '@/components/states/query_view';
@@ -73,7 +73,8 @@ export function ItemList<Item extends { id: string }>(props: ItemListProps<Item>
         }}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // On the web, any scroll would take the focus from a field that is being typed in.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         onEndReachedThreshold={1}
         {...pullToRefresh}
         {...listProps}

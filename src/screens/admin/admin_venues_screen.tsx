@@ -36,7 +36,7 @@ function AdminVenueTile({ venue }: { venue: AdminVenue }): ReactElement {
 export function AdminVenuesScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
-  const createAction = { label: 'Create a venue', onPress: () => router.push('/admin/venues/new') };
+  const createAction = { label: 'Create a venue', onPress: () => router.push('/manage/new') };
   return (
     <Screen
       title="Venues"

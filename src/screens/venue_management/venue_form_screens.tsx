@@ -18,10 +18,7 @@ export function NewVenueScreen(): ReactElement {
         defaultValues={createEmptyVenueValues(timeZone)}
         submitLabel="Create venue"
         saveDetails={(details) => createVenue({ body: { ...details, openingHours: [], isPublished: false } }).unwrap()}
-        onSaved={({ id }) => {
-          goBack();
-          router.push(`/manage/${id}`);
-        }}
+        onSaved={({ id }) => router.replace(`/manage/${id}`)}
       />
     </Screen>
   );

@@ -11,7 +11,7 @@ export function DateField({ label, value, onChange }: DateFieldProps): ReactElem
     background: 'none',
     color: colors.text,
     colorScheme: isDark ? 'dark' : 'light',
-    fontFamily: 'system-ui',
+    fontFamily: '-apple-system, "Segoe UI", Roboto, sans-serif',
     fontSize: TYPOGRAPHY.input.fontSize,
   };
   return (

@@ -25,7 +25,7 @@ export function RoomGroupOrderButton({ roomId }: { roomId: string }): ReactEleme
   return (
     <>
       <RoundButton
-        icon="restaurant"
+        icon="fast-food"
         label="Order together"
         iconColor="primary"
         badgeCount={activeOrders.length}

@@ -25,7 +25,7 @@ import { useQuote } from './use_quote';
 
 const TYPE_CHOICES: Choice<SplitRequest['type']>[] = [
   { value: 'equal', label: 'Equally', icon: 'pie-chart' },
-  { value: 'by_item', label: 'By item', icon: 'restaurant' },
+  { value: 'by_item', label: 'By item', icon: 'fast-food' },
 ];
 
 function ShareAmounts({ venueId, participants }: { venueId: string; participants: UserSummary[] }): ReactElement {

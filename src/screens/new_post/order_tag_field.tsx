@@ -83,7 +83,7 @@ function TaggedDishes({ venueName, dishes }: OrderTag): ReactElement {
   return (
     <Card gap="xs">
       <ListRow
-        leading={<IconBadge icon="restaurant" />}
+        leading={<IconBadge icon="fast-food" />}
         title={venueName}
         subtitle="Viewers can order the dishes you select."
         trailing={

@@ -18,7 +18,7 @@ import { flattenPages } from '@/repositories/paging';
 
 const BADGE_BY_KIND: Record<NotificationKind, { icon: IconName; tone: ToneName }> = {
   order: { icon: 'bag-handle', tone: 'primary' },
-  staff_order: { icon: 'restaurant', tone: 'primary' },
+  staff_order: { icon: 'fast-food', tone: 'primary' },
   courier_job: { icon: 'bicycle', tone: 'success' },
   friend: { icon: 'person-add', tone: 'student' },
   split: { icon: 'pie-chart', tone: 'primary' },

@@ -48,7 +48,7 @@ export function DishTagCard({ post, venue }: { post: Post; venue: CartVenue }): 
   return (
     <Column gap="sm" style={styles.card}>
       <ListRow
-        leading={<IconBadge icon="restaurant" />}
+        leading={<IconBadge icon="fast-food" />}
         title={venue.name}
         subtitle={post.dishNames.join(', ') || 'See the menu'}
         onPress={offer?.venueStatus === 'unlisted' ? undefined : () => router.push(`/venues/${venue.id}`)}

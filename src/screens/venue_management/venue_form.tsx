@@ -19,7 +19,7 @@ import { toVenueDetails, type VenueDetails, type VenueFormValues } from './venue
 import { VenueLocationFields } from './venue_location_fields';
 
 const TYPE_CHOICES: Choice<VenueType>[] = [
-  { value: 'restaurant', label: 'Restaurant', icon: 'restaurant' },
+  { value: 'restaurant', label: 'Restaurant', icon: 'fast-food' },
   { value: 'grocery', label: 'Shop', icon: 'basket' },
 ];
 

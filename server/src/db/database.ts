@@ -10,6 +10,11 @@ const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 15_000;
 /** A new connection prepares and plans each statement again, so one outlasts a pause in traffic. */
 const IDLE_TIMEOUT_MS = 240_000;
+/** At the default cost, meant for spinning disks, PostgreSQL sorts every venue in range to find the nearest few. */
+const PLANNER_SETTINGS_SQL = 'set random_page_cost = 1.1';
+
+/** One instance per connection, so that its prepared queries serve every transaction on it. */
+const databaseByConnection = new WeakMap<pg.PoolClient, Database>();
 
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
@@ -17,6 +22,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    onConnect: (client): unknown => client.query(PLANNER_SETTINGS_SQL),
   });
   // Without these listeners a dropped connection, idle or checked out, is an uncaught exception.
   pool.on('error', (error) => logger.debug({ err: error }, 'Idle database connection left the pool'));
@@ -39,7 +45,9 @@ export async function runDatabaseTransaction<Result>(
 
   const connection = await database.$client.connect();
   try {
-    return await createDatabase(connection).transaction(operation);
+    const connectionDatabase = databaseByConnection.get(connection) ?? createDatabase(connection);
+    databaseByConnection.set(connection, connectionDatabase);
+    return await connectionDatabase.transaction(operation);
   } finally {
     connection.release();
   }

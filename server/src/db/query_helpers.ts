@@ -2,12 +2,13 @@ import { hash } from 'node:crypto';
 import pg from 'pg';
 import type { Database } from './database.ts';
 
-/** Builds a query once per pool. Building SQL costs more than running it, so frequent queries are prepared. */
+/** Builds a query once per pool or connection. Building SQL costs more than running it. */
 export function definePreparedQuery<Query>(prepareQuery: (database: Database) => Query): (database: Database) => Query {
-  const queryByDatabase = new WeakMap<Database, Query>();
+  const queryBySession = new WeakMap<object, Query>();
   return (database) => {
-    const query = queryByDatabase.get(database) ?? prepareQuery(database);
-    queryByDatabase.set(database, query);
+    const { session } = database._;
+    const query = queryBySession.get(session) ?? prepareQuery(database);
+    queryBySession.set(session, query);
     return query;
   };
 }

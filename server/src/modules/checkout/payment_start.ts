@@ -2,6 +2,7 @@ import { addMinutes, addSeconds } from 'date-fns';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
 import type { TransactionContext } from '../../context/transaction.ts';
+import { definePreparedQuery } from '../../db/query_helpers.ts';
 import { ApiError } from '../../http/api_error.ts';
 import { isChargedByPayPal, type PaymentMethod } from '../payments/payment_methods.ts';
 import { abandonPayment, getPaymentRow, getPayPalClient } from '../payments/payment_service.ts';
@@ -10,13 +11,23 @@ import { completePurchase, type Purchase } from '../payments/purchase.ts';
 import type { ReturnTarget } from './checkout_schemas.ts';
 import { APPROVAL_TIMEOUT_MINUTES, CHECK_INTERVAL_SECONDS } from './payment_timeouts.ts';
 
-/** A new checkout ends the payment that awaits approval, and is refused while one is being captured. */
-async function supersedeOpenPayment(transaction: TransactionContext, userId: string): Promise<void> {
-  const [payment] = await transaction.database
+const prepareOpenPaymentLock = definePreparedQuery((database) =>
+  database
     .select()
     .from(payments)
-    .where(and(eq(payments.userId, userId), inArray(payments.status, OPEN_PAYMENT_STATUSES)))
-    .for('no key update');
+    .where(
+      and(
+        eq(payments.userId, sql.placeholder('userId')),
+        inArray(payments.status, OPEN_PAYMENT_STATUSES).inlineParams(),
+      ),
+    )
+    .for('no key update')
+    .prepare('lock_open_payment'),
+);
+
+/** A new checkout ends the payment that awaits approval, and is refused while one is being captured. */
+async function supersedeOpenPayment(transaction: TransactionContext, userId: string): Promise<void> {
+  const [payment] = await prepareOpenPaymentLock(transaction.database).execute({ userId });
   if (payment?.status === 'capturing') {
     throw new ApiError('payment_in_progress', `Payment ${payment.id} is being captured`);
   }

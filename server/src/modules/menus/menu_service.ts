@@ -12,16 +12,30 @@ import { buildOptions } from './menu_options.ts';
 import type { MenuItem, MenuItemInput } from './menu_schemas.ts';
 import { menuItems, type MenuItemRow } from './menu_tables.ts';
 
+const displayColumns = {
+  id: menuItems.id,
+  venueId: menuItems.venueId,
+  category: menuItems.category,
+  name: menuItems.name,
+  description: menuItems.description,
+  price: menuItems.price,
+  allergens: menuItems.allergens,
+  options: menuItems.options,
+  optionGroups: menuItems.optionGroups,
+  available: menuItems.available,
+  photoMediaId: menuItems.photoMediaId,
+};
+
 const prepareMenuQuery = definePreparedQuery((database) =>
   database
-    .select()
+    .select(displayColumns)
     .from(menuItems)
     .where(and(eq(menuItems.venueId, sql.placeholder('venueId')), isNull(menuItems.archivedAt)))
     .orderBy(menuItems.sortIndex, menuItems.id)
     .prepare('menu_by_venue'),
 );
 
-export function toMenuItem(config: AppConfig, row: MenuItemRow): MenuItem {
+export function toMenuItem(config: AppConfig, row: Pick<MenuItemRow, keyof typeof displayColumns>): MenuItem {
   return extendRow(row, {
     photoUrl: getPublicMediaUrl(config, row.photoMediaId, 'full'),
     photoThumbnailUrl: getPublicMediaUrl(config, row.photoMediaId, 'thumbnail'),

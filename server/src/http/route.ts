@@ -72,6 +72,7 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Headers, 
   handler,
   ...contract
 }: RouteDefinition<RouteAccess, Params, Query, Headers, Body, Result>): Route {
+  const resultSchema = contract.result && z.compile(contract.result);
   return {
     ...contract,
     async handleCall({ context, caller, request, response }) {
@@ -87,7 +88,7 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Headers, 
         headers: parseInput<Headers>(contract.headers, request.headers),
         body: parseInput(contract.body, request.body ?? {}),
       });
-      if (contract.result) response.json(contract.result.parse(result));
+      if (resultSchema) response.json(resultSchema.parse(result));
       else if (!response.headersSent) response.end();
     },
   };

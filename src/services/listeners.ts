@@ -8,7 +8,6 @@ import { addOutboxListener } from './outbox_service';
 import { addPostDraftListener } from './post_service';
 import { addPushListeners } from './push_service';
 import { addSessionListeners } from './session_service';
-import { addTrackingListener } from './tracking_service';
 
 /** Registers every side effect that follows a Redux action. */
 export function addListeners(startListening: StartListening): void {
@@ -21,5 +20,4 @@ export function addListeners(startListening: StartListening): void {
   addPostDraftListener(startListening);
   addPushListeners(startListening);
   addSessionListeners(startListening);
-  addTrackingListener(startListening);
 }

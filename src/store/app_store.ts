@@ -25,6 +25,7 @@ import { postDraftSlice } from './post_draft_slice';
 import { postUploadSlice } from './post_upload_slice';
 import { pushSlice } from './push_slice';
 import { settingsSlice } from './settings_slice';
+import { trackingSlice } from './tracking_slice';
 
 const rootReducer = combineReducers({
   [api.reducerPath]: api.reducer,
@@ -40,6 +41,7 @@ const rootReducer = combineReducers({
   postUpload: postUploadSlice.reducer,
   push: persistSlice(pushSlice),
   settings: persistSlice(settingsSlice),
+  tracking: trackingSlice.reducer,
 });
 
 /** The extra argument of thunks and listeners. */

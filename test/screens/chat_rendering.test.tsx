@@ -2,21 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { chatApi } from '@/repositories/chat_repository';
 import { openApp, server } from '../support/app_harness';
 import { createDirectChat, sendText } from '../support/chat_fixtures';
+import { listRenderedIds } from '../support/render_profiler';
 
 const MESSAGE_COUNT = 10_000;
 
-const mockCommits = [];
-
-/** Wraps an exported component in React's profiler, which reports each commit anywhere inside it. */
-function mockProfileComponent(modulePath, componentName) {
-  const { createElement, Profiler } = jest.requireActual('react');
-  const actualModule = jest.requireActual(modulePath);
-  const profilerProps = { id: componentName, onRender: (id) => mockCommits.push(id) };
-  return {
-    ...actualModule,
-    [componentName]: (props) =>
-      createElement(Profiler, profilerProps, createElement(actualModule[componentName], props)),
-  };
+function mockProfileComponent(...profileArguments) {
+  return jest.requireActual('../support/render_profiler').profileComponent(...profileArguments);
 }
 
 jest.mock('@/components/chat/message_composer', () =>
@@ -58,11 +49,11 @@ async function openLongRoom() {
 
 it('re-renders only the input while typing in a room of 10,000 messages', async () => {
   const store = await openLongRoom();
-  // Redux Toolkit holds back the results of earlier requests until the next frame or action.
-  act(() => void store.dispatch({ type: 'test/batchFlushed' }));
-  mockCommits.length = 0;
-  for (const text of ['P', 'Pi', 'Piz', 'Pizz', 'Pizza']) fireEvent.changeText(screen.getByLabelText('Message'), text);
-  expect(new Set(mockCommits)).toEqual(new Set(['MessageComposer']));
+  const renderedIds = await listRenderedIds(store, () => {
+    for (const text of ['P', 'Pi', 'Piz', 'Pizz', 'Pizza'])
+      fireEvent.changeText(screen.getByLabelText('Message'), text);
+  });
+  expect(renderedIds).toEqual(['MessageComposer']);
 });
 
 it('mounts under 100 of 10,000 messages', async () => {

@@ -10,6 +10,7 @@ import { useMoneyFormatter } from '@/hooks/use_money_formatter';
 import { useNow } from '@/hooks/use_now';
 import { getFirstName } from '@/utils/text';
 import { RefundNotice } from './refund_notice';
+import { useTrackedOrder } from './use_tracked_order';
 
 function describeCancellation({ shares = [] }: OrderDetail): string {
   const declinedShare = shares.find(({ status }) => status === 'declined');
@@ -49,7 +50,7 @@ function describeStatus(order: OrderDetail): string {
 
 export function OrderHeadline({ order }: { order: OrderDetail }): ReactElement {
   const formatMoney = useMoneyFormatter();
-  const eta = formatEta(order, useNow());
+  const eta = formatEta(useTrackedOrder(order), useNow());
   const isOwnOrder = order.userId === useAccount().id;
   const splitDueAt = order.status === 'awaiting_split' ? order.splitDueAt : null;
   return (

@@ -12,13 +12,14 @@ import type { Order, OrderAddress } from '@/generated/api';
 import { useTheme } from '@/hooks/use_theme';
 import { getVenueIllustration } from '@/utils/cuisine_illustrations';
 import { RouteProgress } from './route_progress';
+import { useTrackedOrder } from './use_tracked_order';
 
 const MIN_MAP_RADIUS_METERS = 300;
 
 function DeliveryMap({ order, address }: { order: Order; address: OrderAddress }): ReactElement {
-  const { venue } = order;
+  const { venue, courierLat, courierLng } = useTrackedOrder(order);
   // Until the first position arrives, the courier has just left the venue.
-  const courier = { lat: order.courierLat ?? venue.lat, lng: order.courierLng ?? venue.lng };
+  const courier = { lat: courierLat ?? venue.lat, lng: courierLng ?? venue.lng };
   const totalMeters = getDistance(venue, address);
   return (
     <MapView

@@ -67,7 +67,7 @@ interface SwitchRowProps extends RowContentProps {
 export function SwitchRow({ isOn, isDisabled, onChange, ...content }: SwitchRowProps): ReactElement {
   return (
     <InfoRow {...content}>
-      <Switch aria-label={content.title} value={isOn} disabled={isDisabled} onValueChange={onChange} />
+      <Switch accessible aria-label={content.title} value={isOn} disabled={isDisabled} onValueChange={onChange} />
     </InfoRow>
   );
 }

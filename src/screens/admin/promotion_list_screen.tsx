@@ -44,6 +44,7 @@ function PromotionTile({ promotion, now }: { promotion: ManagedPromotion; now: D
       )}
       trailing={
         <Switch
+          accessible
           aria-label={`${code} is switched on`}
           value={promotion.isActive}
           onValueChange={(isActive: boolean) =>

@@ -97,6 +97,7 @@ export function EditorItemTile({ item, isReordering }: { item: MenuItem; isReord
   const [updateMenuItem] = useUpdateMenuItemMutation();
   const availabilitySwitch = (
     <Switch
+      accessible
       aria-label={`${item.name} is available`}
       value={item.available}
       onValueChange={(available: boolean) =>

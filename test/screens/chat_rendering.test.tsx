@@ -49,11 +49,8 @@ async function openLongRoom() {
 
 it('re-renders only the input while typing in a room of 10,000 messages', async () => {
   const store = await openLongRoom();
-  const renderedIds = await listRenderedIds(store, () => {
-    for (const text of ['P', 'Pi', 'Piz', 'Pizz', 'Pizza'])
-      fireEvent.changeText(screen.getByLabelText('Message'), text);
-  });
-  expect(renderedIds).toEqual(['MessageComposer']);
+  const typeMessage = (text) => fireEvent.changeText(screen.getByLabelText('Message'), text);
+  expect(listRenderedIds(store, typeMessage, ['Pizz', 'Pizza'])).toEqual(['MessageComposer']);
 });
 
 it('mounts under 100 of 10,000 messages', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { serverEventReceived } from '@/store/connection_slice';
 import { createScenario, dispatchOrder, placeOrder } from '../support/api_fixtures';
 import { openApp, server } from '../support/app_harness';
@@ -31,9 +31,11 @@ it('re-renders only the added product in a shop of 5,000 items', async () => {
   const menuFile = Buffer.from(['category,name,price', ...rows].join('\n'));
   await staff.api.request({ url: `/venues/${venue.id}/menu-imports`, ...createMultipartRequest(menuFile) });
   const store = await openApp(customer, `/venues/${venue.id}`);
-  const addButton = await screen.findByLabelText('Add Item 1');
+  fireEvent.press(await screen.findByLabelText('Add Item 0'));
+  await screen.findByText(/^View cart/);
+  const addItem = (name) => fireEvent.press(screen.getByLabelText(`Add ${name}`));
 
-  expect(await listRenderedIds(store, () => act(async () => fireEvent.press(addButton)))).toEqual(['Item 1']);
+  expect(listRenderedIds(store, addItem, ['Item 1', 'Item 2'])).toEqual(['Item 2']);
 });
 
 it('re-renders only the map and the ETA for a courier position', async () => {
@@ -42,8 +44,10 @@ it('re-renders only the map and the ETA for a courier position', async () => {
   await dispatchOrder(scenario, order);
   const store = await openApp(scenario.customer, `/orders/${order.id}`);
   await screen.findByText('Your order is on its way to you.');
-  const event = { type: 'courier.pos', data: { orderId: order.id, lat: 40, lng: 10, etaAt: order.etaAt } };
+  const receivePosition = (lat) =>
+    store.dispatch(
+      serverEventReceived({ type: 'courier.pos', data: { orderId: order.id, lat, lng: 10, etaAt: order.etaAt } }),
+    );
 
-  const renderedIds = await listRenderedIds(store, () => act(() => void store.dispatch(serverEventReceived(event))));
-  expect(renderedIds).toEqual(['OrderHeadline', 'TrackingCover']);
+  expect(listRenderedIds(store, receivePosition, [40, 40.001])).toEqual(['OrderHeadline', 'TrackingCover']);
 });

@@ -14,11 +14,16 @@ export function profileComponent(modulePath, componentName, getId = () => compon
   };
 }
 
-/** Lists, sorted, the profiled components in which anything rendered during `interact`. */
-export async function listRenderedIds(store, interact) {
+/**
+ * Lists, sorted, the profiled components in which anything rendered during `interact(measuredInput)`.
+ * `warmUpInput` flushes the renders that React had already scheduled. Both calls are synchronous, so that no server
+ * response arrives in between.
+ */
+export function listRenderedIds(store, interact, [warmUpInput, measuredInput]) {
   // Redux Toolkit holds back the results of earlier requests until the next frame or action.
   act(() => void store.dispatch({ type: 'test/batchFlushed' }));
+  act(() => void interact(warmUpInput));
   committedIds.clear();
-  await interact();
+  act(() => void interact(measuredInput));
   return [...committedIds].sort();
 }

@@ -5,7 +5,7 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import type { AppContext } from './context/app_context.ts';
-import type { FindCaller } from './context/caller.ts';
+
 import { clientEvents, routes } from './feature_modules.ts';
 import { handleError, handleUnknownRoute, MAX_JSON_BODY_KB } from './http/error_handler.ts';
 import { createRequestLogger } from './http/logging.ts';
@@ -13,7 +13,7 @@ import type { RateLimiter } from './http/rate_limits.ts';
 import type { Route } from './http/route.ts';
 import { createRouter } from './http/router.ts';
 import { createWebAppRouter } from './http/web_app.ts';
-import { findSessionCaller } from './modules/auth/session_service.ts';
+import { createCallerFinder } from './modules/auth/session_service.ts';
 import { attachSocketServer } from './realtime/socket_server.ts';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7_200;
@@ -40,7 +40,7 @@ export function createApp({ context, rateLimiter, extraRoutes = [], webDirectory
   const allRoutes = [...routes, ...extraRoutes];
   const publicRoutes = allRoutes.filter(({ access }) => access === 'public');
   const protectedRoutes = allRoutes.filter(({ access }) => access !== 'public');
-  const findCaller: FindCaller = (sessionToken) => findSessionCaller(context, sessionToken);
+  const findCaller = createCallerFinder(context);
 
   const expressApp = express()
     .set('trust proxy', context.config.trustedProxyCount)

@@ -1,6 +1,11 @@
 import { hash } from 'node:crypto';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Database } from './database.ts';
+
+/** The name for `prepare` of a statement that PostgreSQL plans on each call, with the call's values. */
+export const UNNAMED_STATEMENT = '';
 
 /** Builds a query once per pool or connection. Building SQL costs more than running it. */
 export function definePreparedQuery<Query>(prepareQuery: (database: Database) => Query): (database: Database) => Query {
@@ -34,6 +39,11 @@ export function definePreparedQueryVariants<Variant, Query>(
     }
     return query;
   };
+}
+
+/** `column = any(values)` for a prepared query. The subquery hides the array's length, which would replan each call. */
+export function matchAnyOf(column: PgColumn, values: Placeholder): SQL {
+  return sql`${column} = any(array(select unnest(${values}::${sql.raw(column.getSQLType())}[])))`;
 }
 
 /** Returns the row of a statement that always yields one, such as `INSERT … RETURNING`. */

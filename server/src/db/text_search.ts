@@ -8,3 +8,8 @@ export function matchSearchText(searchText: SQLWrapper, query: SQLWrapper | stri
   // As a subquery the pattern is built once, instead of once for every row.
   return sql`${searchText} like (select to_search_pattern(${query}))`;
 }
+
+/** The same condition for a statement that is planned on each call, whose plan then depends on how common `query` is. */
+export function matchPlannedSearchText(searchText: SQLWrapper, query: SQLWrapper): SQL {
+  return sql`${searchText} like to_search_pattern(${query})`;
+}

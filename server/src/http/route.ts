@@ -55,8 +55,8 @@ export interface Route extends RouteContract<Access, unknown, unknown, unknown, 
   handleCall(call: RouteCall): Promise<void>;
 }
 
-export function parseInput<Value>(schema: z.ZodType<Value> | undefined, value: unknown): Value {
-  const parsed = (schema ?? z.custom<Value>()).safeParse(value);
+export function parseInput<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+  const parsed = schema.safeParse(value);
   if (parsed.success) return parsed.data;
 
   const errors = parsed.error.issues.map((issue) => ({
@@ -65,6 +65,11 @@ export function parseInput<Value>(schema: z.ZodType<Value> | undefined, value: u
   }));
   const detail = errors.map(({ field, message }) => `${field}: ${message}`).join('; ');
   throw new ApiError('validation_failed', detail, { errors });
+}
+
+/** A request part without a schema is not passed to the handler, whose type for it is `unknown`. */
+function parseRequestPart<Value>(schema: z.ZodType<Value> | undefined, value: unknown): Value {
+  return schema ? parseInput(schema, value) : (undefined as Value);
 }
 
 /** Declares an operation once, for validation, the handler's types and the OpenAPI file. */
@@ -83,10 +88,10 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Headers, 
         caller: caller as CallerFor<RouteAccess>,
         request,
         response,
-        params: parseInput<Params>(contract.params, request.params),
-        query: parseInput<Query>(contract.query, request.query),
-        headers: parseInput<Headers>(contract.headers, request.headers),
-        body: parseInput(contract.body, request.body ?? {}),
+        params: parseRequestPart<Params>(contract.params, request.params),
+        query: parseRequestPart<Query>(contract.query, request.query),
+        headers: parseRequestPart<Headers>(contract.headers, request.headers),
+        body: parseRequestPart(contract.body, request.body ?? {}),
       });
       if (resultSchema) response.json(resultSchema.parse(result));
       else if (!response.headersSent) response.end();

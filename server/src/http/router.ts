@@ -1,4 +1,4 @@
-import { Router, type Request } from 'express';
+import { Router, type Request, type RequestHandler } from 'express';
 import type { AppContext } from '../context/app_context.ts';
 import type { Caller, FindCaller } from '../context/caller.ts';
 import { ApiError } from './api_error.ts';
@@ -28,7 +28,7 @@ function countPathParameters(route: Route): number {
   return route.path.split(':').length - 1;
 }
 
-export function createRouter({ context, routes, findCaller, rateLimiter }: RouterOptions): Router {
+function createLinearRouter({ context, routes, findCaller, rateLimiter }: RouterOptions): Router {
   const router = Router();
   // Literal paths come first, so that `/users/:id` never shadows `/users/nearby`.
   for (const route of routes.toSorted((first, second) => countPathParameters(first) - countPathParameters(second))) {
@@ -41,4 +41,22 @@ export function createRouter({ context, routes, findCaller, rateLimiter }: Route
     });
   }
   return router;
+}
+
+function getFirstSegment(path: string): string | undefined {
+  return path.split('/', 2)[1];
+}
+
+/** Express tries its routes one by one, so each first path segment gets a router of its own. */
+export function createRouter({ routes, ...options }: RouterOptions): RequestHandler {
+  const routerBySegment = new Map<string | undefined, Router>();
+  for (const segment of new Set(routes.map(({ path }) => getFirstSegment(path)))) {
+    const segmentRoutes = routes.filter(({ path }) => getFirstSegment(path) === segment);
+    routerBySegment.set(segment, createLinearRouter({ ...options, routes: segmentRoutes }));
+  }
+  return (request, response, next) => {
+    const router = routerBySegment.get(getFirstSegment(request.path));
+    if (router) router(request, response, next);
+    else next();
+  };
 }

@@ -60,7 +60,8 @@ export async function createPostgresEventBus(pool: pg.Pool, logger: Logger): Pro
   return {
     ...listener,
     async publishMessage(message) {
-      await pool.query('select pg_notify($1, $2)', [CHANNEL, await encodePayload(database, message)]);
+      const values = [CHANNEL, await encodePayload(database, message)];
+      await pool.query({ name: 'notify', text: 'select pg_notify($1, $2)', values });
     },
     addSubscriber(subscriber) {
       subscribers.push(subscriber);

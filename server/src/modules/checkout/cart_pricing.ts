@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { getDistance } from 'geolib';
 import type { AppContext } from '../../context/app_context.ts';
-import { definePreparedQuery } from '../../db/query_helpers.ts';
+import { definePreparedQuery, matchAnyOf } from '../../db/query_helpers.ts';
 import { ApiError, createFieldError } from '../../http/api_error.ts';
 import { getAddress } from '../addresses/address_service.ts';
 import { planGroupSplit } from '../group_orders/group_split_plan.ts';
@@ -34,9 +34,7 @@ const prepareCartItemQuery = definePreparedQuery((database) =>
   database
     .select()
     .from(menuItems)
-    .where(
-      and(eq(menuItems.venueId, sql.placeholder('venueId')), sql`${menuItems.id} = any(${sql.placeholder('itemIds')})`),
-    )
+    .where(and(eq(menuItems.venueId, sql.placeholder('venueId')), matchAnyOf(menuItems.id, sql.placeholder('itemIds'))))
     .prepare('cart_items'),
 );
 

@@ -1,6 +1,7 @@
 import { and, desc, eq, exists, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Database } from '../../db/database.ts';
+import { selectAsJson } from '../../db/json_selection.ts';
 import { definePreparedQueryVariants } from '../../db/query_helpers.ts';
 import { matchSearchText } from '../../db/text_search.ts';
 import { menuItems } from '../menus/menu_tables.ts';
@@ -78,7 +79,7 @@ function matchVenueOrDish(database: Database, query: SQLWrapper): SQL | undefine
 
 export const prepareVenueListQuery = definePreparedQueryVariants((database, variant: VenueListVariant) =>
   database
-    .select(venueListColumns)
+    .select({ venue: selectAsJson(venueListColumns) })
     .from(venues)
     .where(
       and(

@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns';
 import type { AppConfig } from '../../context/app_config.ts';
 import type { AppContext } from '../../context/app_context.ts';
-import { extendRow } from '../../db/query_helpers.ts';
+
 import type { Page } from '../../http/pagination.ts';
 import { getPublicMediaUrl } from '../media/media_urls.ts';
 import { DEFAULT_PREPARATION_MINUTES, estimateTravelMinutes } from '../venues/delivery_rules.ts';
@@ -18,14 +18,14 @@ interface SectionRange {
 }
 
 function toVenueSummary(config: AppConfig, row: VenueListRow): VenueSummary {
-  return extendRow(row, {
+  return Object.assign(row, {
     coverThumbnailUrl: getPublicMediaUrl(config, row.coverMediaId, 'thumbnail'),
     rating: calculateRating(row),
     etaMinutes: DEFAULT_PREPARATION_MINUTES + (row.isPickupOnly ? 0 : estimateTravelMinutes(row.distanceMeters)),
   });
 }
 
-function listSectionRows(
+async function listSectionRows(
   context: AppContext,
   userId: string,
   filter: VenueListQuery,
@@ -40,7 +40,14 @@ function listSectionRows(
     isOpenOnly: filter.isOpenOnly ?? !filter.query,
     isFavoriteOnly: filter.isFavoriteOnly,
   });
-  return query.execute({ ...filter, ...range, userId, now, newlyOpenedCutoff: subDays(now, NEWLY_OPENED_DAYS) });
+  const rows = await query.execute({
+    ...filter,
+    ...range,
+    userId,
+    now,
+    newlyOpenedCutoff: subDays(now, NEWLY_OPENED_DAYS),
+  });
+  return rows.map(({ venue }) => venue);
 }
 
 /**

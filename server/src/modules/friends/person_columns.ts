@@ -30,5 +30,5 @@ export function toPerson(
   viewerId: string,
   row: UserSummaryRow & Pick<Person, 'relationship'>,
 ): Person {
-  return { ...toUserSummary(context, viewerId, row), relationship: row.relationship };
+  return Object.assign(toUserSummary(context, viewerId, row), { relationship: row.relationship });
 }

@@ -2,6 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import { getUnixTime } from 'date-fns';
 import type { AppConfig } from '../../context/app_config.ts';
 import type { AppContext } from '../../context/app_context.ts';
+import { extendRow } from '../../db/query_helpers.ts';
 import type { MediaVariant } from '../../providers/media_storage.ts';
 import type { Media, MediaSignature } from './media_schemas.ts';
 import { media, type MediaRow } from './media_tables.ts';
@@ -64,5 +65,5 @@ export function toMedia(context: AppContext, viewerId: string, row: MediaColumns
   const signedQuery = createSignedQuery(context, viewerId, row.id);
   const getUrl = (variant: MediaVariant): string =>
     `${getPublicMediaUrl(context.config, row.id, variant)}?${signedQuery}`;
-  return { ...row, url: getUrl('full'), thumbnailUrl: row.thumbhash === null ? null : getUrl('thumbnail') };
+  return extendRow(row, { url: getUrl('full'), thumbnailUrl: row.thumbhash === null ? null : getUrl('thumbnail') });
 }

@@ -3,11 +3,13 @@ import type { AppConfig } from '../../context/app_config.ts';
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
 import { runTransaction, type TransactionContext } from '../../context/transaction.ts';
-import { definePreparedQuery, extendRow, getOnlyRow } from '../../db/query_helpers.ts';
+import { selectAsJson } from '../../db/json_selection.ts';
+import { definePreparedQuery, getOnlyRow } from '../../db/query_helpers.ts';
 import { createNotFoundError } from '../../http/api_error.ts';
 import { replaceMedia } from '../media/media_attachment.ts';
 import { getPublicMediaUrl } from '../media/media_urls.ts';
 import { getManagedVenue, getVisibleVenue } from '../venues/venue_access.ts';
+import { venues } from '../venues/venue_tables.ts';
 import { buildOptions } from './menu_options.ts';
 import type { MenuItem, MenuItemInput } from './menu_schemas.ts';
 import { menuItems, type MenuItemRow } from './menu_tables.ts';
@@ -28,15 +30,16 @@ const displayColumns = {
 
 const prepareMenuQuery = definePreparedQuery((database) =>
   database
-    .select(displayColumns)
+    .select({ row: selectAsJson(displayColumns), isPublished: venues.isPublished })
     .from(menuItems)
+    .innerJoin(venues, eq(venues.id, menuItems.venueId))
     .where(and(eq(menuItems.venueId, sql.placeholder('venueId')), isNull(menuItems.archivedAt)))
     .orderBy(menuItems.sortIndex, menuItems.id)
     .prepare('menu_by_venue'),
 );
 
-export function toMenuItem(config: AppConfig, row: Pick<MenuItemRow, keyof typeof displayColumns>): MenuItem {
-  return extendRow(row, {
+function toMenuItem(config: AppConfig, row: Pick<MenuItemRow, keyof typeof displayColumns>): MenuItem {
+  return Object.assign(row, {
     photoUrl: getPublicMediaUrl(config, row.photoMediaId, 'full'),
     photoThumbnailUrl: getPublicMediaUrl(config, row.photoMediaId, 'thumbnail'),
   });
@@ -44,9 +47,11 @@ export function toMenuItem(config: AppConfig, row: Pick<MenuItemRow, keyof typeo
 
 /** Lists the menu in display order: the items of a category are adjacent. */
 export async function listMenuItems(context: AppContext, actor: Actor, venueId: string): Promise<MenuItem[]> {
-  await getVisibleVenue(context, actor, venueId);
+  const rows = await prepareMenuQuery(context.database).execute({ venueId });
+  // Anyone may read a published menu, so only an unpublished or empty one needs a second query.
+  if (!rows[0]?.isPublished) await getVisibleVenue(context, actor, venueId);
   const itemsByCategory = new Map<string, MenuItem[]>();
-  for (const row of await prepareMenuQuery(context.database).execute({ venueId })) {
+  for (const { row } of rows) {
     const categoryItems = itemsByCategory.get(row.category) ?? [];
     categoryItems.push(toMenuItem(context.config, row));
     itemsByCategory.set(row.category, categoryItems);

@@ -16,7 +16,7 @@ export type NearbyUser = z.infer<typeof nearbyUserSchema>;
 const cursorSchema = z
   .string()
   .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([z.string().regex(/^\d{1,4}$/), idSchema]));
+  .pipe(z.tuple([z.string().regex(/^\d{1,4}(\.\d{1,20})?$/), idSchema]));
 
 export const nearbyQuerySchema = positionQuerySchema.extend({
   cursor: cursorSchema.optional(),

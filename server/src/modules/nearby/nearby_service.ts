@@ -4,9 +4,10 @@ import { NIL as NIL_UUID } from 'uuid';
 import type { AppContext } from '../../context/app_context.ts';
 import { runTransaction } from '../../context/transaction.ts';
 import { matchWithinRadius, measureDistance, toEarthPoint } from '../../db/geography.ts';
-import { definePreparedQuery, extendRow } from '../../db/query_helpers.ts';
+import { selectAsJson } from '../../db/json_selection.ts';
+import { definePreparedQuery } from '../../db/query_helpers.ts';
 import type { Position } from '../../http/common_schemas.ts';
-import type { Page } from '../../http/pagination.ts';
+import { toCursorPage, type Page } from '../../http/pagination.ts';
 import { matchVisibleTo } from '../friends/friend_conditions.ts';
 import { personColumns, toPerson } from '../friends/person_columns.ts';
 import { lockUser } from '../users/user_queries.ts';
@@ -27,29 +28,28 @@ export function matchNearbyPosition(origin: SQLWrapper): SQL | undefined {
 }
 
 const queryPoint = sql`(select ${toEarthPoint(sql.placeholder('lat'), sql.placeholder('lng'))})`;
-const distanceMeters = sql<number>`${measureDistance(mapPositions.earthPoint, queryPoint)}::int`;
+const distance = measureDistance(mapPositions.earthPoint, queryPoint);
 
-const isListable = and(
-  matchNearbyPosition(queryPoint),
-  ne(users.id, sql.placeholder('viewerId')),
-  matchVisibleTo(sql.placeholder('viewerId')),
-  sql`(${distanceMeters}, ${mapPositions.userId}) > (${sql.placeholder('afterDistance')}, ${sql.placeholder('afterId')})`,
-);
-
-// The index cannot order the users of one cell by id. It finds how far the page reaches, and only that circle is sorted.
-const pageRadius = sql`(select max(distance) + 1 from (
-  select ${measureDistance(mapPositions.earthPoint, queryPoint)} as distance
-  from ${mapPositions} join ${users} on ${users.id} = ${mapPositions.userId}
-  where ${isListable} order by distance limit ${sql.placeholder('rowLimit')}
-) as nearest_positions)`;
+// The index orders by distance alone, so this takes a page and the rest of its last cell. With the radius as a
+// condition, PostgreSQL would sort everyone in range instead.
+const nearestUserIds = sql`array(
+  select ${users.id} from ${mapPositions} join ${users} on ${users.id} = ${mapPositions.userId}
+  where ${and(
+    gt(mapPositions.expiresAt, sql.placeholder('now')),
+    ne(users.id, sql.placeholder('viewerId')),
+    matchVisibleTo(sql.placeholder('viewerId')),
+    sql`(${distance}, ${users.id}) > (${sql.placeholder('afterDistance')}, ${sql.placeholder('afterId')})`,
+  )}
+  order by ${distance} fetch first (${sql.placeholder('rowLimit')}) rows with ties
+)`;
 
 const prepareNearbyQuery = definePreparedQuery((database) =>
   database
-    .select({ ...personColumns, lat: mapPositions.lat, lng: mapPositions.lng, distanceMeters })
+    .select({ user: selectAsJson({ ...personColumns, lat: mapPositions.lat, lng: mapPositions.lng, distance }) })
     .from(mapPositions)
     .innerJoin(users, eq(users.id, mapPositions.userId))
-    .where(and(isListable, matchWithinRadius(mapPositions.earthPoint, queryPoint, pageRadius)))
-    .orderBy(distanceMeters, mapPositions.userId)
+    .where(and(sql`${users.id} = any(${nearestUserIds})`, lte(distance, NEARBY_RADIUS_METERS)))
+    .orderBy(distance, users.id)
     .limit(sql.placeholder('rowLimit'))
     .prepare('nearby_users'),
 );
@@ -68,9 +68,10 @@ export async function listNearbyUsers(
     now: context.clock.getNow(),
     rowLimit: query.limit + 1,
   });
-  const items = rows.slice(0, query.limit).map((row) => extendRow(row, toPerson(context, viewerId, row)));
-  const lastItem = rows.length > query.limit ? items.at(-1) : undefined;
-  return { items, nextCursor: lastItem ? `${lastItem.distanceMeters}_${lastItem.id}` : null };
+  const items = rows.map(({ user }) =>
+    Object.assign(user, toPerson(context, viewerId, user), { distanceMeters: Math.round(user.distance) }),
+  );
+  return toCursorPage(items, query.limit, (user) => `${user.distance}_${user.id}`);
 }
 
 /** Stores the cell of `position`, or nothing while the user is hidden. The lock orders this against hiding. */

@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { addMinutes, subHours } from 'date-fns';
-import { eq, inArray, lte, or } from 'drizzle-orm';
+import { eq, inArray, lte, or, sql } from 'drizzle-orm';
 import { Expo, type ExpoPushMessage, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
 import type { AppContext } from '../../context/app_context.ts';
+import { definePreparedQuery, matchAnyOf } from '../../db/query_helpers.ts';
 import type { PushData, PushSender } from '../../providers/push_sender.ts';
 import { sessions } from '../auth/session_tables.ts';
 import { devices, pushTickets } from './notification_tables.ts';
@@ -27,6 +28,15 @@ interface PushOutcome {
   pushToken: string;
   result: ExpoPushTicket | ExpoPushReceipt | undefined;
 }
+
+const prepareDeviceQuery = definePreparedQuery((database) =>
+  database
+    .select({ userId: sessions.userId, pushToken: devices.pushToken })
+    .from(devices)
+    .innerJoin(sessions, eq(sessions.id, devices.sessionId))
+    .where(matchAnyOf(sessions.userId, sql.placeholder('userIds')))
+    .prepare('devices_by_users'),
+);
 
 function truncateText(text: string): string {
   return Array.from(text).slice(0, MAX_TEXT_LENGTH).join('');
@@ -103,11 +113,7 @@ export class ExpoPushSender implements PushSender {
     this.openBatch = undefined;
 
     const userIds = pushes.map(({ userId }) => userId);
-    const userDevices = await this.context.database
-      .select({ userId: sessions.userId, pushToken: devices.pushToken })
-      .from(devices)
-      .innerJoin(sessions, eq(sessions.id, devices.sessionId))
-      .where(inArray(sessions.userId, userIds));
+    const userDevices = await prepareDeviceQuery(this.context.database).execute({ userIds });
     // One malformed token would make Expo refuse the whole request.
     const messages = userDevices
       .filter(({ pushToken }) => Expo.isExpoPushToken(pushToken))

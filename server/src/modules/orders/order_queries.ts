@@ -1,8 +1,9 @@
-import { and, desc, eq, inArray, lt, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context/app_context.ts';
 import type { TransactionContext } from '../../context/transaction.ts';
-import { definePreparedQueryVariants, extendRow } from '../../db/query_helpers.ts';
+import { selectAsJson } from '../../db/json_selection.ts';
+import { definePreparedQueryVariants } from '../../db/query_helpers.ts';
 import { createNotFoundError } from '../../http/api_error.ts';
 import { users, type UserRow } from '../users/user_tables.ts';
 import { venues, type VenueRow } from '../venues/venue_tables.ts';
@@ -36,15 +37,25 @@ export interface OrderRecord {
 
 const subjectId = sql.placeholder('subjectId');
 const isUnfinished = inArray(orders.status, UNFINISHED_STATUSES);
-const sharedOrderIds = sql`array(select ${splitShares.orderId} from ${splitShares} where ${eq(splitShares.userId, subjectId)})`;
-const isOwnOrShared = or(eq(orders.userId, subjectId), sql`${orders.id} = any(${sharedOrderIds})`);
-const isOnCustomerPage = and(isOwnOrShared, lt(orders.id, sql.placeholder('beforeId')));
+const beforeId = sql.placeholder('beforeId');
+
+/** Takes one page of ids from each index first, so that the cost does not grow with the customer's history. */
+function matchCustomerPage(condition: SQL): SQL {
+  const pageClauses = sql`and ${condition} and ${orders.id} < ${beforeId}
+    order by ${orders.id} desc limit ${sql.placeholder('rowLimit')}`;
+  return sql`${orders.id} = any(array(
+    (select ${orders.id} from ${orders} where ${orders.userId} = ${subjectId} ${pageClauses})
+    union all
+    (select ${orders.id} from ${orders} join ${splitShares} on ${splitShares.orderId} = ${orders.id}
+      where ${splitShares.userId} = ${subjectId} ${pageClauses})
+  ))`;
+}
 
 /** `subjectId` is the id of the order, customer, venue or courier that the filter names. */
 const CONDITION_BY_FILTER = {
   id: eq(orders.id, subjectId),
-  customer: isOnCustomerPage,
-  customerUnfinished: and(isOnCustomerPage, isUnfinished),
+  customer: matchCustomerPage(sql`true`),
+  customerUnfinished: matchCustomerPage(isUnfinished),
   venueQueue: and(eq(orders.venueId, subjectId), isUnfinished, lte(orders.releaseAt, sql.placeholder('now'))),
   courierQueue: and(eq(orders.courierId, subjectId), isUnfinished),
 } satisfies Record<string, SQL | undefined>;
@@ -54,9 +65,9 @@ type OrderFilter = keyof typeof CONDITION_BY_FILTER;
 const prepareRecordQuery = definePreparedQueryVariants((database, filter: OrderFilter) =>
   database
     .select({
-      order: orders,
-      venue: orderVenueColumns,
-      customer: { name: users.name, phone: users.phone },
+      order: selectAsJson(getTableColumns(orders)),
+      venue: selectAsJson(orderVenueColumns),
+      customer: selectAsJson({ name: users.name, phone: users.phone }),
       courierName: couriers.name,
     })
     .from(orders)
@@ -81,7 +92,7 @@ export async function listOrderRecords(
     context,
     rows.map(({ order }) => order),
   );
-  return rows.map((row) => extendRow(row, { shares: shares.filter(({ orderId }) => orderId === row.order.id) }));
+  return rows.map((row) => Object.assign(row, { shares: shares.filter(({ orderId }) => orderId === row.order.id) }));
 }
 
 export async function getOrderRecord(context: AppContext, orderId: string): Promise<OrderRecord> {

@@ -2,7 +2,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context/app_context.ts';
 import type { TransactionContext } from '../../context/transaction.ts';
-import { definePreparedQuery } from '../../db/query_helpers.ts';
+import { definePreparedQuery, matchAnyOf } from '../../db/query_helpers.ts';
 import { matchUnblocked } from '../friends/friend_conditions.ts';
 import { userSummaryColumns, type UserSummaryRow } from '../users/user_summary.ts';
 import { users } from '../users/user_tables.ts';
@@ -27,7 +27,7 @@ const prepareShareQuery = definePreparedQuery((database) =>
     .select({ ...getTableColumns(splitShares), user: userSummaryColumns, hiddenFromIds })
     .from(splitShares)
     .innerJoin(users, eq(users.id, splitShares.userId))
-    .where(sql`${splitShares.orderId} = any(${sql.placeholder('orderIds')})`)
+    .where(matchAnyOf(splitShares.orderId, sql.placeholder('orderIds')))
     .orderBy(splitShares.sortIndex)
     .prepare('shares_by_orders'),
 );

@@ -1,5 +1,6 @@
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
+import { selectAsJson } from '../../db/json_selection.ts';
 import { definePreparedQueryVariants } from '../../db/query_helpers.ts';
 import { createNotFoundError } from '../../http/api_error.ts';
 import { getNewestFirstBounds, toPage, type Page, type PageQuery } from '../../http/pagination.ts';
@@ -38,12 +39,10 @@ const viewCount = sql<number | null>`case when ${posts.kind} = 'story' and ${pos
 const preparePostQuery = definePreparedQueryVariants((database, filter: PostFilter) =>
   database
     .select({
-      post: posts,
-      author: userSummaryColumns,
-      file: mediaColumns,
+      post: selectAsJson({ ...getTableColumns(posts), isSeen, viewCount }),
+      author: selectAsJson(userSummaryColumns),
+      file: selectAsJson(mediaColumns),
       venue: { id: venues.id, name: venues.name },
-      isSeen,
-      viewCount,
     })
     .from(posts)
     .innerJoin(users, eq(users.id, posts.userId))
@@ -67,17 +66,16 @@ async function listPosts(
     viewerId,
     now: context.clock.getNow(),
   });
-  const items = rows.map(({ post, author, file, ...details }): Post => {
+  const items = rows.map(({ post, author, file, venue }): Post => {
     const postMedia = toMedia(context, viewerId, file);
-    return {
-      ...post,
-      ...details,
+    return Object.assign(post, {
+      venue,
       author: toUserSummary(context, viewerId, author),
       media: postMedia,
       mediaUrl: postMedia.url,
       mediaType: postMedia.mediaType,
       dishNames: post.dishes.map(({ name }) => name),
-    };
+    });
   });
   return toPage(items, query.limit);
 }

@@ -1,7 +1,8 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
+import { selectAsJson } from '../../db/json_selection.ts';
 import { definePreparedQuery } from '../../db/query_helpers.ts';
 import { createNotFoundError } from '../../http/api_error.ts';
 import { isActiveUser, matchPair } from '../friends/friend_conditions.ts';
@@ -48,7 +49,7 @@ end)`;
 
 const prepareRecordQuery = definePreparedQuery((database) =>
   database
-    .select({ room: rooms, members: visibleMembers, isOpenToViewer })
+    .select({ room: selectAsJson(getTableColumns(rooms)), members: visibleMembers, isOpenToViewer })
     .from(rooms)
     .leftJoin(ownMembership, isOwnMembership)
     .where(eq(rooms.id, sql.placeholder('roomId')))

@@ -1,6 +1,7 @@
-import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
+import { selectAsJson } from '../../db/json_selection.ts';
 import { definePreparedQuery, definePreparedQueryVariants, extendRow, getOnlyRow } from '../../db/query_helpers.ts';
 import { getNewestFirstBounds, toCursorPage, type Page, type PageQuery } from '../../http/pagination.ts';
 import { media } from '../media/media_tables.ts';
@@ -43,7 +44,12 @@ const CONDITION_BY_FILTER = {
 
 const prepareOverviewQuery = definePreparedQueryVariants((database, filter: keyof typeof CONDITION_BY_FILTER) =>
   database
-    .select({ room: rooms, members: visibleMembers, unreadCount, ...messageRecordColumns })
+    .select({
+      room: selectAsJson(getTableColumns(rooms)),
+      members: visibleMembers,
+      unreadCount,
+      ...messageRecordColumns,
+    })
     .from(rooms)
     .leftJoin(ownMembership, isOwnMembership)
     .leftJoin(messages, eq(messages.id, lastMessageId))
@@ -69,11 +75,11 @@ interface RoomOverview extends Pick<RoomRecord, 'room' | 'members'>, Omit<Messag
 }
 
 function toRoom(context: AppContext, viewerId: string, overview: RoomOverview): Room {
-  const { room, members, message, unreadCount } = overview;
+  const { room, members, message, senderName, media, unreadCount } = overview;
   return extendRow(room, {
     unreadCount,
-    members: members.map((member) => extendRow(member, toUserSummary(context, viewerId, member))),
-    lastMessage: message && toMessage(context, viewerId, { ...overview, message }, members),
+    members: members.map((member) => Object.assign(member, toUserSummary(context, viewerId, member))),
+    lastMessage: message && toMessage(context, viewerId, { message, senderName, media }, members),
   });
 }
 

@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { runDatabaseTransaction } from '../db/database.ts';
 import type { AppContext } from './app_context.ts';
 
@@ -20,6 +22,16 @@ export async function runTransaction<Result>(
     await runAfterCommit(context, sideEffect);
   }
   return result;
+}
+
+/** `NO KEY UPDATE`, the default, lets concurrent transactions insert rows that reference the locked one. */
+export async function lockRow(
+  { database }: TransactionContext,
+  table: PgTable & { id: PgColumn },
+  id: string,
+  strength: 'no key update' | 'update' = 'no key update',
+): Promise<void> {
+  await database.select({ id: table.id }).from(table).where(eq(table.id, id)).for(strength);
 }
 
 /**

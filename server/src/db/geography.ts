@@ -13,6 +13,9 @@ export function toEarthPoint(lat: Coordinate, lng: Coordinate): SQL {
   return sql`to_earth_point(${lat}, ${lng})`;
 }
 
+/** The point of the placeholders `lat` and `lng`. As a subquery it is computed once, instead of once for every row. */
+export const queryPoint = sql`(select ${toEarthPoint(sql.placeholder('lat'), sql.placeholder('lng'))})`;
+
 export function measureDistance(point: SQLWrapper, origin: SQLWrapper): SQL<number> {
   return sql<number>`(${point} <-> ${origin})`;
 }

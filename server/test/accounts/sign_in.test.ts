@@ -53,6 +53,16 @@ describe('session', () => {
     expect((await user.get('/me')).status).toBe(200);
   });
 
+  it('identifies each of several simultaneous callers', async () => {
+    const callers = [await createUser(server), server.anonymous, await createUser(server)];
+    const responses = await Promise.all(callers.map((caller) => caller.get('/me')));
+    expect(responses.map(({ body }) => body.id ?? body.code)).toEqual([
+      callers[0].id,
+      'unauthenticated',
+      callers[2].id,
+    ]);
+  });
+
   it('is revoked by sign-out', async () => {
     const user = await signIn(server);
     await user.delete('/auth/session');

@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { getMediaDirectory } from '../../dev/dev_database.ts';
@@ -45,6 +45,11 @@ describe('a photo', () => {
 
   it.each(['b-w', 'cmyk'])('is accepted in the colour space %s', async (colorSpace) => {
     expect((await uploadFile(await createImage().toColourspace(colorSpace).jpeg().toBuffer())).width).toBe(60);
+  });
+
+  it('is accepted as HEIC', async () => {
+    const photo = await uploadFile(await readFile(new URL('orange_96x64.heic', import.meta.url)));
+    expect(photo).toMatchObject({ mediaType: 'photo', width: 96, height: 64 });
   });
 
   it('is turned upright', async () => {

@@ -198,3 +198,17 @@ it('the last payment and the expiry have one winner', async () => {
     ]);
   }
 });
+
+it("pages a friend's own and shared orders in one sequence", async () => {
+  const scenario = await createSplitScenario(server);
+  const friendScenario = { ...scenario, customer: scenario.friends[0] };
+  const ownFields = { mode: 'pickup', split: undefined };
+  const orders = [
+    await placeOrder(friendScenario, ownFields),
+    await placeOrder(scenario, { paymentMethod: 'wallet' }),
+    await placeOrder(friendScenario, ownFields),
+  ];
+  const firstPage = await getBody(scenario.friends[0].get('/orders', { limit: 2 }));
+  const secondPage = await getBody(scenario.friends[0].get('/orders', { limit: 2, cursor: firstPage.nextCursor }));
+  expect([...firstPage.items, ...secondPage.items].map(({ id }) => id)).toEqual(orders.map(({ id }) => id).reverse());
+});

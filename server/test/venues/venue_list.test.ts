@@ -114,6 +114,24 @@ describe('search', () => {
     const page = await getBody(viewer.get('/dishes', { lat: venue.lat, lng: venue.lng, query: 'creme brulee' }));
     expect(page.items).toMatchObject([{ name: 'Crème brûlée', venueName: 'Test Kitchen' }]);
   });
+
+  it('ends the dishes at 10 km', async () => {
+    const home = createIsolatedPosition();
+    await createMenuItem(await createVenue(server, movePosition(home, 9_900)), { name: 'Near laksa' });
+    await createMenuItem(await createVenue(server, movePosition(home, 10_100)), { name: 'Distant laksa' });
+    const page = await getBody(viewer.get('/dishes', { ...home, query: 'laksa', limit: 1 }));
+    expect(page).toMatchObject({ items: [{ name: 'Near laksa' }], nextCursor: null });
+  });
+
+  it.each([
+    [false, 1],
+    [true, 0],
+  ])('with isOpenOnly %s finds %i dishes of a closed venue', async (isOpenOnly, dishCount) => {
+    const home = createIsolatedPosition();
+    await createMenuItem(await createVenue(server, { ...home, openingHours: [] }), { name: 'Bibimbap' });
+    const page = await getBody(viewer.get('/dishes', { ...home, query: 'bibimbap', isOpenOnly }));
+    expect(page.items).toHaveLength(dishCount);
+  });
 });
 
 it('counts the cuisines of nearby venues', async () => {

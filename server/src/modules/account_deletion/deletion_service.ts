@@ -1,6 +1,6 @@
 import { and, arrayContains, eq, inArray, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
-import { runTransaction, type TransactionContext } from '../../context/transaction.ts';
+import { lockRow, runTransaction, type TransactionContext } from '../../context/transaction.ts';
 import { disconnectSockets } from '../../realtime/events.ts';
 import { addresses } from '../addresses/address_tables.ts';
 import { sessions } from '../auth/session_tables.ts';
@@ -16,7 +16,7 @@ import { notifications } from '../notifications/notification_tables.ts';
 import { orders, orderStatusChanges } from '../orders/order_tables.ts';
 import { payments } from '../payments/payment_tables.ts';
 import { studentClaims } from '../students/student_tables.ts';
-import { lockUser } from '../users/user_queries.ts';
+import { getUserRow } from '../users/user_queries.ts';
 import { users } from '../users/user_tables.ts';
 import { favoriteVenues, venues } from '../venues/venue_tables.ts';
 import { assertNoOpenObligation } from './open_obligations.ts';
@@ -95,7 +95,9 @@ async function anonymizeUser({ database, clock }: TransactionContext, userId: st
 
 export function deleteAccount(context: AppContext, userId: string): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    const user = await lockUser(transaction, userId);
+    // `FOR UPDATE` waits for the transactions that have inserted a row of the user, such as a checkout.
+    await lockRow(transaction, users, userId, 'update');
+    const user = await getUserRow(transaction, userId);
     await assertNoOpenObligation(transaction, userId);
 
     // The name goes first, so that the notices of the next steps do not repeat it.

@@ -3,6 +3,7 @@ import type { AppContext } from '../../context/app_context.ts';
 import { matchSearchText } from '../../db/text_search.ts';
 import { getOffsetBounds, toOffsetPage, type Page } from '../../http/pagination.ts';
 import { isActiveUser } from '../friends/friend_conditions.ts';
+import { removeAtSign } from '../users/user_schemas.ts';
 import { toUserSummary, userSummaryColumns } from '../users/user_summary.ts';
 import { users } from '../users/user_tables.ts';
 import type { RoleHolder, RoleHolderQuery } from './admin_schemas.ts';
@@ -13,7 +14,7 @@ export async function listRoleHolders(
   adminId: string,
   filter: RoleHolderQuery,
 ): Promise<Page<RoleHolder>> {
-  const query = filter.query.replace(/^@/, '').toLowerCase();
+  const query = removeAtSign(filter.query).toLowerCase();
   const { offset, rowLimit } = getOffsetBounds(filter);
   const rows = await context.database
     .select({ ...userSummaryColumns, roles: users.roles })

@@ -1,7 +1,7 @@
 import { and, desc, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
-import type { TransactionContext } from '../../context/transaction.ts';
+import { lockRow, type TransactionContext } from '../../context/transaction.ts';
 import { definePreparedQueryVariants, extendRow } from '../../db/query_helpers.ts';
 import { createNotFoundError } from '../../http/api_error.ts';
 import { matchUnblocked } from '../friends/friend_conditions.ts';
@@ -95,11 +95,7 @@ export async function lockBookingRecord(
   actor: Actor,
   bookingId: string,
 ): Promise<BookingRecord> {
-  await transaction.database
-    .select({ id: bookings.id })
-    .from(bookings)
-    .where(eq(bookings.id, bookingId))
-    .for('no key update');
+  await lockRow(transaction, bookings, bookingId);
   return getBookingRecord(transaction, actor, bookingId);
 }
 

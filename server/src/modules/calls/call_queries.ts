@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
-import type { TransactionContext } from '../../context/transaction.ts';
+import { lockRow, type TransactionContext } from '../../context/transaction.ts';
 import { createNotFoundError } from '../../http/api_error.ts';
 import { getUserRow } from '../users/user_queries.ts';
 import { toUserSummary } from '../users/user_summary.ts';
@@ -33,7 +33,7 @@ export async function getCallRow({ database }: AppContext, userId: string, callI
 }
 
 export async function lockCall(transaction: TransactionContext, userId: string, callId: string): Promise<CallRow> {
-  await transaction.database.select({ id: calls.id }).from(calls).where(eq(calls.id, callId)).for('no key update');
+  await lockRow(transaction, calls, callId);
   return getCallRow(transaction, userId, callId);
 }
 

@@ -27,6 +27,8 @@ export function assignOrder(context: AppContext, courierId: string, orderId: str
     const { order, venue } = record;
     if (order.courierId === courierId) return;
 
+    // The lock serialises this courier's concurrent requests, so that the duty status and the count below hold.
+    await lockUser(transaction, courierId);
     const position = await findOnDutyPosition(transaction, courierId);
     if (!position) throw new ApiError('courier_off_duty', `Courier ${courierId} is not on duty`);
     const isOnOffer =
@@ -35,8 +37,6 @@ export function assignOrder(context: AppContext, courierId: string, orderId: str
       throw new ApiError('job_unavailable', `Order ${orderId} is not on offer to courier ${courierId}`);
     }
 
-    // The lock serialises this courier's concurrent requests, so that the count below holds.
-    await lockUser(transaction, courierId);
     const assignedOrders = await listOrderRecords(transaction, 'courierQueue', courierId);
     if (assignedOrders.length >= MAX_ASSIGNED_ORDER_COUNT) {
       throw new ApiError('job_limit_reached', `A courier holds at most ${MAX_ASSIGNED_ORDER_COUNT} orders`);

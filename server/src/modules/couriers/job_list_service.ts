@@ -2,7 +2,7 @@ import { and, count, eq, gte, sql } from 'drizzle-orm';
 import { getDistance } from 'geolib';
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
-import { matchWithinRadius, measureDistance, toEarthPoint } from '../../db/geography.ts';
+import { matchWithinRadius, measureDistance, queryPoint } from '../../db/geography.ts';
 import { definePreparedQuery, extendRow, getOnlyRow } from '../../db/query_helpers.ts';
 import type { Position } from '../../http/common_schemas.ts';
 import { getPublicMediaUrl } from '../media/media_urls.ts';
@@ -19,8 +19,6 @@ import { MAX_ASSIGNED_ORDER_COUNT } from './job_assignment_service.ts';
 
 const MAX_OFFER_COUNT = 20;
 
-const courierPoint = sql`(select ${toEarthPoint(sql.placeholder('lat'), sql.placeholder('lng'))})`;
-
 const prepareOfferQuery = definePreparedQuery((database) =>
   database
     .select({
@@ -35,8 +33,8 @@ const prepareOfferQuery = definePreparedQuery((database) =>
     })
     .from(orders)
     .innerJoin(venues, eq(venues.id, orders.venueId))
-    .where(and(isDeliveryOnOffer, matchWithinRadius(orders.pickupPoint, courierPoint, JOB_RADIUS_METERS)))
-    .orderBy(measureDistance(orders.pickupPoint, courierPoint))
+    .where(and(isDeliveryOnOffer, matchWithinRadius(orders.pickupPoint, queryPoint, JOB_RADIUS_METERS)))
+    .orderBy(measureDistance(orders.pickupPoint, queryPoint))
     .limit(MAX_OFFER_COUNT)
     .prepare('job_offers'),
 );

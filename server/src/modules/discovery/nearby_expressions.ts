@@ -1,18 +1,16 @@
 // SQL expressions on `venues` for prepared queries that take the placeholders `lat`, `lng` and `now`.
 import { sql } from 'drizzle-orm';
-import { matchWithinRadius, measureDistance, toEarthPoint } from '../../db/geography.ts';
+import { matchWithinRadius, measureDistance, queryPoint } from '../../db/geography.ts';
 import { venues } from '../venues/venue_tables.ts';
 
 export const NEARBY_RADIUS_METERS = 10_000;
 
-// As a subquery the origin is computed once, instead of once for every row.
-const origin = sql`(select ${toEarthPoint(sql.placeholder('lat'), sql.placeholder('lng'))})`;
 const now = sql`${sql.placeholder('now')}::timestamptz`;
 
-export const venueDistance = measureDistance(venues.earthPoint, origin);
+export const venueDistance = measureDistance(venues.earthPoint, queryPoint);
 export const venueDistanceMeters = sql<number>`round(${venueDistance})`;
 
-export const isVenueNearby = sql`(${venues.isPublished} and ${matchWithinRadius(venues.earthPoint, origin, NEARBY_RADIUS_METERS)})`;
+export const isVenueNearby = sql`(${venues.isPublished} and ${matchWithinRadius(venues.earthPoint, queryPoint, NEARBY_RADIUS_METERS)})`;
 
 export const isVenuePickupOnly = sql<boolean>`(${venueDistanceMeters} > round(${venues.deliveryRadiusKm} * 1000))`;
 

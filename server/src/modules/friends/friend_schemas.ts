@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema } from '../../http/common_schemas.ts';
 import { pageLimitSchema, pageQuerySchema } from '../../http/pagination.ts';
-import { levelSchema } from '../users/user_schemas.ts';
+import { levelSchema, removeAtSign } from '../users/user_schemas.ts';
 import { userSummarySchema } from '../users/user_summary.ts';
 
 export const userIdSchema = z.object({ userId: idSchema });
@@ -11,9 +11,7 @@ export const friendshipSchema = z
   .meta({ id: 'Friendship' });
 export type Friendship = z.infer<typeof friendshipSchema>;
 
-export const nameQuerySchema = createTextSchema(100)
-  .overwrite((query) => query.replace(/^@/, ''))
-  .describe('Part of a name or username');
+export const nameQuerySchema = createTextSchema(100).overwrite(removeAtSign).describe('Part of a name or username');
 
 export const userListQuerySchema = pageQuerySchema.extend({ query: nameQuerySchema.optional() });
 export type UserListQuery = z.infer<typeof userListQuerySchema>;

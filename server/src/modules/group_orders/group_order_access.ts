@@ -1,6 +1,6 @@
 import { desc, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
-import type { TransactionContext } from '../../context/transaction.ts';
+import { lockRow, type TransactionContext } from '../../context/transaction.ts';
 import { definePreparedQuery } from '../../db/query_helpers.ts';
 import { ApiError, createNotFoundError } from '../../http/api_error.ts';
 import { getRoomRecord } from '../rooms/room_access.ts';
@@ -47,12 +47,8 @@ export async function getGroupOrderRecord(
   return { ...groupOrder, status: isIdle ? 'closed' : groupOrder.status, members };
 }
 
-export async function lockGroupOrder({ database }: TransactionContext, groupOrderId: string): Promise<void> {
-  await database
-    .select({ id: groupOrders.id })
-    .from(groupOrders)
-    .where(eq(groupOrders.id, groupOrderId))
-    .for('no key update');
+export function lockGroupOrder(transaction: TransactionContext, groupOrderId: string): Promise<void> {
+  return lockRow(transaction, groupOrders, groupOrderId);
 }
 
 export function assertIsActive({ id, status }: GroupOrderRecord): void {

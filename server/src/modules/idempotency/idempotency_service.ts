@@ -9,6 +9,7 @@ import { createId } from '../../db/columns.ts';
 import { getOnlyRow } from '../../db/query_helpers.ts';
 import { ApiError, createNotFoundError } from '../../http/api_error.ts';
 import { createTextSchema } from '../../http/common_schemas.ts';
+import { getUserRow } from '../users/user_queries.ts';
 import { idempotencyKeys } from './idempotency_tables.ts';
 
 export const idempotencyKeySchema = createTextSchema(255).min(1);
@@ -50,6 +51,12 @@ export async function getResourceId({ database }: AppContext, userId: string, ke
   return request.resourceId;
 }
 
+/** Inserting a key waits for a deletion of its account, and makes a later deletion wait. This sees the outcome. */
+async function assertAccountExists(context: AppContext, userId: string): Promise<void> {
+  const { deletedAt } = await getUserRow(context, userId);
+  if (deletedAt) throw new ApiError('unauthenticated', `User ${userId} was deleted during the request`);
+}
+
 /**
  * Runs `createResource` at most once per key, and returns the id that it was given. The key is stored in the
  * same transaction: a concurrent repeat waits for the commit, and a refused request leaves its key unused.
@@ -67,6 +74,7 @@ export function createResourceOnce(
       .values({ ...request, resourceId })
       .onConflictDoNothing();
     if (rowCount === 1) {
+      await assertAccountExists(transaction, request.userId);
       await createResource(transaction, resourceId);
       return resourceId;
     }

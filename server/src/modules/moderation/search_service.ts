@@ -6,6 +6,7 @@ import { idSchema } from '../../http/common_schemas.ts';
 import { getNewestFirstBounds, toPage, type Page } from '../../http/pagination.ts';
 import { orders } from '../orders/order_tables.ts';
 import { getUserRow } from '../users/user_queries.ts';
+import { removeAtSign } from '../users/user_schemas.ts';
 import { toUserSummary } from '../users/user_summary.ts';
 import { users, type UserRow } from '../users/user_tables.ts';
 import type { AccountDetail, AccountSearch, AccountSummary, OrderMatch, OrderSearch } from './moderation_schemas.ts';
@@ -21,7 +22,7 @@ function matchPhone(query: string): SQL | undefined {
 }
 
 function matchName(query: string): SQL {
-  return matchSearchText(users.searchText, query.replace(/^@/, ''));
+  return matchSearchText(users.searchText, removeAtSign(query));
 }
 
 function toAccountDetail(context: AppContext, viewerId: string, user: UserRow): AccountDetail {

@@ -3,7 +3,7 @@ import { and, eq, gt, lte, ne, sql, type SQL, type SQLWrapper } from 'drizzle-or
 import { NIL as NIL_UUID } from 'uuid';
 import type { AppContext } from '../../context/app_context.ts';
 import { runTransaction } from '../../context/transaction.ts';
-import { matchWithinRadius, measureDistance, toEarthPoint } from '../../db/geography.ts';
+import { matchWithinRadius, measureDistance, queryPoint } from '../../db/geography.ts';
 import { selectAsJson } from '../../db/json_selection.ts';
 import { definePreparedQuery } from '../../db/query_helpers.ts';
 import type { Position } from '../../http/common_schemas.ts';
@@ -27,7 +27,6 @@ export function matchNearbyPosition(origin: SQLWrapper): SQL | undefined {
   );
 }
 
-const queryPoint = sql`(select ${toEarthPoint(sql.placeholder('lat'), sql.placeholder('lng'))})`;
 const distance = measureDistance(mapPositions.earthPoint, queryPoint);
 
 // The index orders by distance alone, so this takes a page and the rest of its last cell. With the radius as a

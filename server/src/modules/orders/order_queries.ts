@@ -1,7 +1,7 @@
 import { and, desc, eq, getTableColumns, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context/app_context.ts';
-import type { TransactionContext } from '../../context/transaction.ts';
+import { lockRow, type TransactionContext } from '../../context/transaction.ts';
 import { selectAsJson } from '../../db/json_selection.ts';
 import { definePreparedQueryVariants } from '../../db/query_helpers.ts';
 import { createNotFoundError } from '../../http/api_error.ts';
@@ -102,6 +102,6 @@ export async function getOrderRecord(context: AppContext, orderId: string): Prom
 }
 
 export async function lockOrderRecord(transaction: TransactionContext, orderId: string): Promise<OrderRecord> {
-  await transaction.database.select({ id: orders.id }).from(orders).where(eq(orders.id, orderId)).for('no key update');
+  await lockRow(transaction, orders, orderId);
   return getOrderRecord(transaction, orderId);
 }

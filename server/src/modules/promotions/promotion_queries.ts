@@ -1,6 +1,6 @@
 import { and, desc, eq, getTableColumns, gt, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
-import type { TransactionContext } from '../../context/transaction.ts';
+import { lockRow, type TransactionContext } from '../../context/transaction.ts';
 import { definePreparedQueryVariants } from '../../db/query_helpers.ts';
 import { createNotFoundError } from '../../http/api_error.ts';
 import type { Position } from '../../http/common_schemas.ts';
@@ -75,10 +75,6 @@ export async function lockPromotionRecord(
   userId: string,
   promotionId: string,
 ): Promise<PromotionRecord> {
-  await transaction.database
-    .select({ id: promotions.id })
-    .from(promotions)
-    .where(eq(promotions.id, promotionId))
-    .for('no key update');
+  await lockRow(transaction, promotions, promotionId);
   return getPromotionRecord(transaction, userId, promotionId);
 }

@@ -1,5 +1,4 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
+import { toCalendarDate } from '../system/calendar.ts';
 import type { UserRow } from '../users/user_tables.ts';
 
 /** Eligibility ends when the date `studentExpiry` begins in `timeZone`. */
@@ -9,5 +8,5 @@ export function isEligibleStudent(
   timeZone: string,
 ): boolean {
   if (studentStatus !== 'verified' || studentExpiry === null) return false;
-  return format(now, 'yyyy-MM-dd', { in: tz(timeZone) }) < studentExpiry;
+  return toCalendarDate(now, timeZone) < studentExpiry;
 }

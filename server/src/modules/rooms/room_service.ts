@@ -1,7 +1,7 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
 import type { Actor } from '../../context/caller.ts';
-import { runTransaction, type TransactionContext } from '../../context/transaction.ts';
+import { lockRow, runTransaction, type TransactionContext } from '../../context/transaction.ts';
 import { getOnlyRow } from '../../db/query_helpers.ts';
 import { ApiError, createFieldError } from '../../http/api_error.ts';
 import { publishEvent } from '../../realtime/events.ts';
@@ -96,7 +96,7 @@ function changeGroup(
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
     const { database } = transaction;
-    await database.select({ id: rooms.id }).from(rooms).where(eq(rooms.id, roomId)).for('no key update');
+    await lockRow(transaction, rooms, roomId);
     const { room } = await getAccessibleRoom(transaction, actor, roomId);
     if (room.kind !== 'group') throw new ApiError('forbidden', `Room ${roomId} is a ${room.kind} room, not a group`);
 

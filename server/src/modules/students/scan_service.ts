@@ -1,10 +1,9 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
 import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context/app_context.ts';
 import { createFieldError } from '../../http/api_error.ts';
 import { matchPendingUpload } from '../media/media_attachment.ts';
 import { media } from '../media/media_tables.ts';
+import { toCalendarDate } from '../system/calendar.ts';
 import type { CardScan } from './student_schemas.ts';
 
 /** A narrower picture is no card, and would be thinner than the filters that prepare it. */
@@ -21,6 +20,6 @@ export async function scanCard(context: AppContext, userId: string, mediaId: str
     return { name: null, school: null, expiry: null };
 
   const { readCard } = await import('./card_reading/card_reader.ts');
-  const today = format(clock.getNow(), 'yyyy-MM-dd', { in: tz(config.timeZone) });
+  const today = toCalendarDate(clock.getNow(), config.timeZone);
   return readCard(mediaStorage.getFilePath(mediaId, 'full'), today);
 }

@@ -32,10 +32,15 @@ export const userSchema = z
   .meta({ id: 'User' });
 export type User = z.infer<typeof userSchema>;
 
+/** People type a username with the @ that the app shows before it. */
+export function removeAtSign(text: string): string {
+  return text.replace(/^@/, '');
+}
+
 const usernameSchema = z
   .string()
   .trim()
-  .overwrite((username) => username.replace(/^@/, ''))
+  .overwrite(removeAtSign)
   .regex(/^[A-Za-z0-9_]{3,20}$/, 'Expected 3 to 20 characters of a-z, 0-9 and _')
   .toLowerCase();
 

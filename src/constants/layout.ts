@@ -6,6 +6,7 @@ export const RADII = { small: 6, tile: 12, card: 14, sheet: 16, banner: 20, full
 export const BREAKPOINTS = { largePhone: 640, tablet: 768, desktop: 1024, wideDesktop: 1280 };
 
 export const MIN_TOUCH_SIZE = 44;
+export const SWIPE_DISTANCE = 100;
 export const HEADER_HEIGHT = 56;
 export const TAB_BAR_HEIGHT = 56;
 export const RAIL_WIDTH = 80;

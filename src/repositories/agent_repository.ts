@@ -10,23 +10,7 @@ import {
   type TicketDetail,
   type TicketQueue,
 } from '@/generated/api';
-import type { ApiRequest } from '@/lib/http/base_api';
-import type { CacheTag } from './event_tags';
-import { CURSOR_PAGING, type Cursor, type Page } from './paging';
-
-interface PagedEndpoint {
-  infiniteQueryOptions: typeof CURSOR_PAGING;
-  query: (page: { queryArg: object | void; pageParam: Cursor }) => ApiRequest;
-  providesTags: CacheTag[];
-}
-
-function describePagedEndpoint(url: string, tag: CacheTag): PagedEndpoint {
-  return {
-    infiniteQueryOptions: CURSOR_PAGING,
-    query: ({ queryArg, pageParam }) => ({ url, params: { ...(queryArg ?? {}), cursor: pageParam } }),
-    providesTags: [tag],
-  };
-}
+import { describePagedEndpoint, type Cursor, type Page } from './paging';
 
 export const {
   useAccountPagesInfiniteQuery,
@@ -47,20 +31,22 @@ export const {
   .injectEndpoints({
     endpoints: (build) => ({
       accountPages: build.infiniteQuery<Page<AccountSummary>, { query: string }, Cursor>(
-        describePagedEndpoint('/accounts', 'moderation'),
+        describePagedEndpoint('moderation', (params) => ({ url: '/accounts', params })),
       ),
       auditPages: build.infiniteQuery<Page<AuditRecord>, ListAuditRecordsApiArg, Cursor>(
-        describePagedEndpoint('/audit-records', 'moderation'),
+        describePagedEndpoint('moderation', (params) => ({ url: '/audit-records', params })),
       ),
       failingRefundPages: build.infiniteQuery<Page<FailingRefund>, void, Cursor>(
-        describePagedEndpoint('/refunds/failing', 'refunds'),
+        describePagedEndpoint('refunds', () => ({ url: '/refunds/failing' })),
       ),
       orderMatchPages: build.infiniteQuery<Page<OrderMatch>, SearchOrdersApiArg, Cursor>(
-        describePagedEndpoint('/orders/search', 'moderation'),
+        describePagedEndpoint('moderation', (params) => ({ url: '/orders/search', params })),
       ),
-      reportPages: build.infiniteQuery<Page<OpenReport>, void, Cursor>(describePagedEndpoint('/reports', 'moderation')),
+      reportPages: build.infiniteQuery<Page<OpenReport>, void, Cursor>(
+        describePagedEndpoint('moderation', () => ({ url: '/reports' })),
+      ),
       ticketPages: build.infiniteQuery<Page<TicketDetail>, { queue: TicketQueue }, Cursor>(
-        describePagedEndpoint('/support-tickets', 'support'),
+        describePagedEndpoint('support', (params) => ({ url: '/support-tickets', params })),
       ),
     }),
   });

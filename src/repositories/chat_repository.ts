@@ -2,7 +2,7 @@ import { current } from '@reduxjs/toolkit';
 import { api, type Message, type Room } from '@/generated/api';
 import { mergeHistories, type MessageHistory } from '@/lib/chat/message_history';
 import { toAppError } from '@/lib/errors/app_error';
-import { CURSOR_PAGING, type Cursor, type Page } from './paging';
+import { describePagedEndpoint, type Cursor, type Page } from './paging';
 
 export const MESSAGE_PAGE_SIZE = 50;
 
@@ -34,11 +34,9 @@ export const chatApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
-      roomPages: build.infiniteQuery<Page<Room>, void, Cursor>({
-        infiniteQueryOptions: CURSOR_PAGING,
-        query: ({ pageParam }) => ({ url: '/rooms', params: { cursor: pageParam } }),
-        providesTags: ['rooms'],
-      }),
+      roomPages: build.infiniteQuery<Page<Room>, void, Cursor>(
+        describePagedEndpoint('rooms', () => ({ url: '/rooms' })),
+      ),
       /** The first fetch loads the latest page. A refetch loads only what the cached history has missed. */
       messageHistory: build.query<MessageHistory, string>({
         async queryFn(roomId, { getState }, _options, sendRequest) {

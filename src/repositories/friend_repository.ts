@@ -1,5 +1,5 @@
 import { api, type UserSummary } from '@/generated/api';
-import { CURSOR_PAGING, type Cursor, type Page } from './paging';
+import { describePagedEndpoint, type Cursor, type Page } from './paging';
 
 /** A list of people. All of them have the same shape and paging. */
 export type UserListRequest =
@@ -9,10 +9,8 @@ export type UserListRequest =
 
 export const { useUserPagesInfiniteQuery } = api.injectEndpoints({
   endpoints: (build) => ({
-    userPages: build.infiniteQuery<Page<UserSummary>, UserListRequest, Cursor>({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ queryArg: { url, ...params }, pageParam }) => ({ url, params: { ...params, cursor: pageParam } }),
-      providesTags: ['friends'],
-    }),
+    userPages: build.infiniteQuery<Page<UserSummary>, UserListRequest, Cursor>(
+      describePagedEndpoint('friends', ({ url, ...params }) => ({ url, params })),
+    ),
   }),
 });

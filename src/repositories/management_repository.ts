@@ -1,5 +1,5 @@
 import { api, type AdminVenue, type ManagedPromotion, type RoleHolder } from '@/generated/api';
-import { CURSOR_PAGING, type Cursor, type Page } from './paging';
+import { describePagedEndpoint, type Cursor, type Page } from './paging';
 
 export const {
   useAdminVenuePagesInfiniteQuery,
@@ -31,20 +31,14 @@ export const {
   })
   .injectEndpoints({
     endpoints: (build) => ({
-      adminVenuePages: build.infiniteQuery<Page<AdminVenue>, string, Cursor>({
-        infiniteQueryOptions: CURSOR_PAGING,
-        query: ({ queryArg, pageParam }) => ({ url: '/admin/venues', params: { query: queryArg, cursor: pageParam } }),
-        providesTags: ['admin'],
-      }),
-      roleHolderPages: build.infiniteQuery<Page<RoleHolder>, string, Cursor>({
-        infiniteQueryOptions: CURSOR_PAGING,
-        query: ({ queryArg, pageParam }) => ({ url: '/admin/users', params: { query: queryArg, cursor: pageParam } }),
-        providesTags: ['admin'],
-      }),
-      managedPromotionPages: build.infiniteQuery<Page<ManagedPromotion>, void, Cursor>({
-        infiniteQueryOptions: CURSOR_PAGING,
-        query: ({ pageParam }) => ({ url: '/promotions/all', params: { cursor: pageParam } }),
-        providesTags: ['promotions'],
-      }),
+      adminVenuePages: build.infiniteQuery<Page<AdminVenue>, string, Cursor>(
+        describePagedEndpoint('admin', (query) => ({ url: '/admin/venues', params: { query } })),
+      ),
+      roleHolderPages: build.infiniteQuery<Page<RoleHolder>, string, Cursor>(
+        describePagedEndpoint('admin', (query) => ({ url: '/admin/users', params: { query } })),
+      ),
+      managedPromotionPages: build.infiniteQuery<Page<ManagedPromotion>, void, Cursor>(
+        describePagedEndpoint('promotions', () => ({ url: '/promotions/all' })),
+      ),
     }),
   });

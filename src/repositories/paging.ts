@@ -1,3 +1,5 @@
+import type { ApiRequest } from '@/lib/http/base_api';
+import type { CacheTag } from './event_tags';
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
@@ -5,11 +7,31 @@ export interface Page<Item> {
 
 export type Cursor = string | null;
 
-/** The `infiniteQueryOptions` of every list endpoint. */
-export const CURSOR_PAGING = {
+const CURSOR_PAGING = {
   initialPageParam: null as Cursor,
   getNextPageParam: (lastPage: Page<unknown>): Cursor => lastPage.nextCursor,
 };
+
+interface PagedEndpoint<Argument> {
+  infiniteQueryOptions: typeof CURSOR_PAGING;
+  query: (page: { queryArg: Argument; pageParam: Cursor }) => ApiRequest;
+  providesTags: CacheTag[];
+}
+
+/** The definition of a list's infinite query. `getRequest` gives the request without its cursor. */
+export function describePagedEndpoint<Argument>(
+  tag: CacheTag,
+  getRequest: (argument: Argument) => ApiRequest,
+): PagedEndpoint<Argument> {
+  return {
+    infiniteQueryOptions: CURSOR_PAGING,
+    query({ queryArg, pageParam }) {
+      const { url, params } = getRequest(queryArg);
+      return { url, params: { ...params, cursor: pageParam } };
+    },
+    providesTags: [tag],
+  };
+}
 
 /** Flattens pages. An item that moved to a later page between two requests is kept once. */
 export function flattenPages<Item extends { id: string }>(pages: Page<Item>[]): Item[] {

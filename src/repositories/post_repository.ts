@@ -1,5 +1,5 @@
 import { api, type Post } from '@/generated/api';
-import { CURSOR_PAGING, type Cursor, type Page } from './paging';
+import { describePagedEndpoint, type Cursor, type Page } from './paging';
 
 export const {
   useStoryPagesInfiniteQuery,
@@ -16,15 +16,11 @@ export const {
   })
   .injectEndpoints({
     endpoints: (build) => ({
-      storyPages: build.infiniteQuery<Page<Post>, void, Cursor>({
-        infiniteQueryOptions: CURSOR_PAGING,
-        query: ({ pageParam }) => ({ url: '/stories', params: { cursor: pageParam } }),
-        providesTags: ['posts'],
-      }),
-      galleryPages: build.infiniteQuery<Page<Post>, string, Cursor>({
-        infiniteQueryOptions: CURSOR_PAGING,
-        query: ({ queryArg: userId, pageParam }) => ({ url: `/users/${userId}/posts`, params: { cursor: pageParam } }),
-        providesTags: ['posts'],
-      }),
+      storyPages: build.infiniteQuery<Page<Post>, void, Cursor>(
+        describePagedEndpoint('posts', () => ({ url: '/stories' })),
+      ),
+      galleryPages: build.infiniteQuery<Page<Post>, string, Cursor>(
+        describePagedEndpoint('posts', (userId) => ({ url: `/users/${userId}/posts` })),
+      ),
     }),
   });

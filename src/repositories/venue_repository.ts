@@ -1,5 +1,5 @@
 import { api, type Dish, type ListVenuesApiArg, type SearchDishesApiArg, type VenueSummary } from '@/generated/api';
-import { CURSOR_PAGING, type Cursor, type Page } from './paging';
+import { describePagedEndpoint, type Cursor, type Page } from './paging';
 
 export const {
   useVenuePagesInfiniteQuery,
@@ -15,15 +15,11 @@ export const {
   })
   .injectEndpoints({
     endpoints: (build) => ({
-      venuePages: build.infiniteQuery<Page<VenueSummary>, ListVenuesApiArg, Cursor>({
-        infiniteQueryOptions: CURSOR_PAGING,
-        query: ({ queryArg, pageParam }) => ({ url: '/venues', params: { ...queryArg, cursor: pageParam } }),
-        providesTags: ['discovery'],
-      }),
-      dishPages: build.infiniteQuery<Page<Dish>, SearchDishesApiArg, Cursor>({
-        infiniteQueryOptions: CURSOR_PAGING,
-        query: ({ queryArg, pageParam }) => ({ url: '/dishes', params: { ...queryArg, cursor: pageParam } }),
-        providesTags: ['discovery'],
-      }),
+      venuePages: build.infiniteQuery<Page<VenueSummary>, ListVenuesApiArg, Cursor>(
+        describePagedEndpoint('discovery', (params) => ({ url: '/venues', params })),
+      ),
+      dishPages: build.infiniteQuery<Page<Dish>, SearchDishesApiArg, Cursor>(
+        describePagedEndpoint('discovery', (params) => ({ url: '/dishes', params })),
+      ),
     }),
   });

@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView } from '@/components/layout/keyboard_views';
 import { READING_WIDTH_STYLE } from '@/components/layout/reading_width';
 import { Column } from '@/components/layout/stacks';
-import { ImageViewer } from '@/components/media/image_viewer';
+import { MediaViewer } from '@/components/media/media_viewer';
 import { EmptyState } from '@/components/states/empty_state';
 import { QueryView } from '@/components/states/query_view';
 import { Skeleton, SkeletonBlock } from '@/components/states/skeleton';
@@ -90,7 +90,7 @@ export function Conversation({ room, emptyTitle, emptyHint }: ConversationProps)
       <View style={{ paddingBottom: insets.bottom }}>
         <MessageComposer roomId={room.id} />
       </View>
-      {openPhoto && <ImageViewer media={openPhoto} label="Photo" onClose={() => setOpenPhoto(null)} />}
+      {openPhoto && <MediaViewer media={openPhoto} label="Photo" onClose={() => setOpenPhoto(null)} />}
       {selectedMessage && <MessageActionsSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} />}
     </KeyboardAvoidingView>
   );

@@ -1,6 +1,5 @@
-import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import type { ComponentType, ReactElement, Ref } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { createContext, use, type ComponentType, type ReactElement, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
 import { TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/use_theme';
 
@@ -8,11 +7,13 @@ export interface BaseInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-/** A bare, themed input. Inside a bottom sheet on a phone it makes the sheet follow the keyboard. */
+/** A bottom sheet supplies an input of its own. */
+export const InputComponentContext = createContext<ComponentType<BaseInputProps>>(TextInput);
+
+/** A bare, themed input. */
 export function BaseInput({ style, ...inputProps }: BaseInputProps): ReactElement {
   const { colors, isDark } = useTheme();
-  const isInNativeSheet = useBottomSheetInternal(true) !== null && Platform.OS !== 'web';
-  const Input = (isInNativeSheet ? BottomSheetTextInput : TextInput) as ComponentType<BaseInputProps>;
+  const Input = use(InputComponentContext);
   return (
     <Input
       placeholderTextColor={colors.placeholder}

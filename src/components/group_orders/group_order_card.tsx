@@ -4,17 +4,16 @@ import { CardQueryView } from '@/components/chat/card_query_view';
 import { Touchable } from '@/components/controls/touchable';
 import { Column, Row } from '@/components/layout/stacks';
 import { summarizeLines } from '@/components/orders/order_labels';
+import { VenuePicture } from '@/components/venues/venue_picture';
 import { AppText } from '@/components/visuals/app_text';
 import { Avatar } from '@/components/visuals/avatar';
 import { Icon } from '@/components/visuals/icon';
-import { Picture } from '@/components/visuals/picture';
 import { Tag } from '@/components/visuals/tag';
 import { RADII, SPACING } from '@/constants/layout';
 import type { GroupOrder, GroupOrderMember } from '@/generated/api';
 import { useAccount } from '@/hooks/use_account';
 import { useLiveGroupOrder } from '@/hooks/use_live_group_order';
 import { createThemedStyles } from '@/hooks/use_theme';
-import { getVenueIllustration } from '@/utils/cuisine_illustrations';
 import { getFirstName } from '@/utils/text';
 import { GroupOrderActions } from './group_order_actions';
 import { GroupOrderStatus, MemberStatus } from './group_order_status';
@@ -50,9 +49,9 @@ function GroupOrderSummary({ groupOrder }: { groupOrder: GroupOrder }): ReactEle
         style={styles.header}
         onPress={() => router.push(`/group-orders/${id}`)}
       >
-        <Picture url={venue.coverThumbnailUrl} illustration={getVenueIllustration(venue)} style={styles.cover}>
+        <VenuePicture venue={venue} style={styles.cover}>
           <Tag label="Group order" icon="people" tone="overlay" />
-        </Picture>
+        </VenuePicture>
         <Row>
           <AppText variant="section" numberOfLines={2} isFlexible>
             {venue.name}

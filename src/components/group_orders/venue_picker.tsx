@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { SearchField } from '@/components/forms/search_field';
 import { Column } from '@/components/layout/stacks';
-import { ListRow, THUMBNAIL_STYLE } from '@/components/rows/list_row';
+import { ListRow } from '@/components/rows/list_row';
 import { EmptyState } from '@/components/states/empty_state';
 import { QueryView } from '@/components/states/query_view';
 import { RowsSkeleton } from '@/components/states/skeleton';
-import { Picture } from '@/components/visuals/picture';
+import { VenuePicture } from '@/components/venues/venue_picture';
 import { useListVenuesQuery, type VenueSummary } from '@/generated/api';
 import { useDebouncedValue } from '@/hooks/use_debounced_value';
 import type { Position } from '@/lib/device/location';
-import { getVenueIllustration } from '@/utils/cuisine_illustrations';
 import { joinFacts } from '@/utils/text';
 
 export function VenuePicker({ lat, lng, onPick }: Position & { onPick: (venueId: string) => void }): ReactElement {
@@ -20,9 +19,7 @@ export function VenuePicker({ lat, lng, onPick }: Position & { onPick: (venueId:
     return (
       <ListRow
         key={venue.id}
-        leading={
-          <Picture url={venue.coverThumbnailUrl} illustration={getVenueIllustration(venue)} style={THUMBNAIL_STYLE} />
-        }
+        leading={<VenuePicture venue={venue} />}
         title={venue.name}
         subtitle={joinFacts(...venue.cuisines, !venue.isOpen && 'Closed now')}
         onPress={() => onPick(venue.id)}

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/use_theme';
+import { KeyboardStickyView } from './keyboard_views';
 import { READING_WIDTH_STYLE } from './reading_width';
 import { Column } from './stacks';
 

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { NestedScrollView } from '@/components/motion/gesture_views';
 import { SPACING } from '@/constants/layout';
 
 /** A row that scrolls sideways, out to the edges of a parent with the standard padding. */
 export function Rail({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView
+    <NestedScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -14,7 +14,7 @@ export function Rail({ children }: { children: ReactNode }): ReactElement {
       contentContainerStyle={styles.content}
     >
       {children}
-    </ScrollView>
+    </NestedScrollView>
   );
 }
 

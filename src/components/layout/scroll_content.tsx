@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/layout';
 import { usePullToRefresh } from '@/hooks/use_pull_to_refresh';
 import { BottomBar } from './bottom_bar';
+import { KeyboardAwareScrollView } from './keyboard_views';
 import { READING_WIDTH_STYLE } from './reading_width';
 import { Column } from './stacks';
 

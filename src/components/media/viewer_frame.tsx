@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardStickyView } from '@/components/layout/keyboard_views';
 import { Column } from '@/components/layout/stacks';
 import { DIALOG_WIDTH, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/use_theme';

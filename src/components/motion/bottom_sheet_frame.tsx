@@ -1,13 +1,18 @@
 import BottomSheet, {
   BottomSheetFooter,
   BottomSheetScrollView,
+  BottomSheetTextInput,
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { createContext, use, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { Platform, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InputComponentContext, type BaseInputProps } from '@/components/forms/base_input';
 import { RADII, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/use_theme';
+
+/** The library's input makes the sheet follow the keyboard, and throws in a browser. */
+const SheetInput = (Platform.OS === 'web' ? TextInput : BottomSheetTextInput) as ComponentType<BaseInputProps>;
 
 interface SheetSlots {
   header: ReactNode;
@@ -50,24 +55,26 @@ export function BottomSheetFrame({ header, footer, children, onClose }: BottomSh
   );
   return (
     <SlotContext value={{ header, footer: measuredFooter }}>
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        enablePanDownToClose
-        enableOverDrag={false}
-        keyboardBlurBehavior="restore"
-        topInset={insets.top + SPACING.xl}
-        backgroundComponent={null}
-        handleComponent={SheetHandle}
-        footerComponent={SheetFooter}
-        style={[styles.surface, styles.corners]}
-        onClose={onClose}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={{ paddingBottom: footerHeight }}>{children}</View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <InputComponentContext value={SheetInput}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableOverDrag={false}
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + SPACING.xl}
+          backgroundComponent={null}
+          handleComponent={SheetHandle}
+          footerComponent={SheetFooter}
+          style={[styles.surface, styles.corners]}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={{ paddingBottom: footerHeight }}>{children}</View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </InputComponentContext>
     </SlotContext>
   );
 }

@@ -3,10 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { SWIPE_DISTANCE } from '@/constants/layout';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
-export const SWIPE_DISTANCE = 100;
 
 interface ZoomableViewProps {
   onSwipeDown: () => void;

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/stacks';
+import { MotionView, type Motion } from '@/components/motion/motion_view';
 import { AppText } from '@/components/visuals/app_text';
 import { Icon } from '@/components/visuals/icon';
 import type { OrderMode, OrderStatus, TimelineEntry } from '@/generated/api';
@@ -11,6 +11,7 @@ import { formatTime } from '@/lib/format/date_format';
 import { APPEARANCE_BY_STATUS, isOrderAborted } from './order_labels';
 
 const MARKER_SIZE = 22;
+const FILL_MOTION: Motion = { transitionProperty: 'height', transitionDuration: '300ms' };
 
 const EXPECTED_STATUSES: Record<OrderMode, OrderStatus[]> = {
   delivery: ['placed', 'accepted', 'preparing', 'ready', 'on_the_way', 'delivered'],
@@ -30,10 +31,10 @@ function listSteps(timeline: TimelineEntry[], mode: OrderMode): Step[] {
 
 function StepConnector({ isReached }: { isReached: boolean }): ReactElement {
   const styles = useStyles();
-  const fillStyle = useAnimatedStyle(() => ({ height: withTiming(isReached ? '100%' : '0%') }));
+
   return (
     <View style={styles.connector}>
-      <Animated.View style={[styles.connectorFill, fillStyle]} />
+      <MotionView motion={FILL_MOTION} style={[styles.connectorFill, { height: isReached ? '100%' : '0%' }]} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from '@/components/layout/keyboard_views';
 import { Column } from '@/components/layout/stacks';
 import { DIALOG_WIDTH, FLOATING_SHADOW, RADII, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/use_theme';

@@ -3,10 +3,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { RoundButton } from '@/components/controls/round_button';
 import { Column, Row } from '@/components/layout/stacks';
+import { BottomSheetFrame } from '@/components/motion/gesture_views';
 import { AppText } from '@/components/visuals/app_text';
 import { SPACING } from '@/constants/layout';
 import { useLayout } from '@/hooks/use_layout';
-import { BottomSheetFrame } from './bottom_sheet_frame';
+
 import { DialogFrame, Scrim } from './dialog_frame';
 import { OverlayLayer } from './overlay_layer';
 

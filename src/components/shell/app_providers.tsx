@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
+import { KeyboardProvider } from '@/components/layout/keyboard_views';
+import { GestureRoot } from '@/components/motion/gesture_views';
 import { useAppSelector } from '@/hooks/use_app_store';
 import { DependenciesContext } from '@/hooks/use_dependencies';
 import type { AppDependencies } from '@/lib/app_dependencies';
@@ -21,7 +21,7 @@ function RestoreGate({ children }: { children: ReactNode }): ReactNode {
 
 export function AppProviders({ dependencies, store, children }: AppProvidersProps): ReactElement {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <KeyboardProvider>
         <DependenciesContext value={dependencies}>
           <StoreProvider store={store}>
@@ -31,6 +31,6 @@ export function AppProviders({ dependencies, store, children }: AppProvidersProp
           </StoreProvider>
         </DependenciesContext>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

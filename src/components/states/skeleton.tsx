@@ -1,27 +1,24 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { READING_WIDTH_STYLE } from '@/components/layout/reading_width';
 import { Column, Row } from '@/components/layout/stacks';
+import { MotionView, type Motion } from '@/components/motion/motion_view';
 import { RADII, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/use_theme';
 
-const animations = css.create({
-  pulse: {
-    animationName: css.keyframes({ to: { opacity: 0.5 } }),
-    animationDuration: 800,
-    animationDirection: 'alternate',
-    animationIterationCount: 'infinite',
-  },
-});
+const PULSE_MOTION: Motion = {
+  animationName: { to: { opacity: 0.5 } },
+  animationDuration: '800ms',
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
 
 /** Pulses its blocks, and tells screen readers that content is loading. */
 export function Skeleton({ children }: { children: ReactNode }): ReactElement {
-  const isMotionReduced = useReducedMotion();
   return (
-    <Animated.View role="progressbar" aria-label="Loading" style={isMotionReduced ? undefined : animations.pulse}>
+    <MotionView role="progressbar" aria-label="Loading" motion={PULSE_MOTION}>
       <Column gap="lg">{children}</Column>
-    </Animated.View>
+    </MotionView>
   );
 }
 

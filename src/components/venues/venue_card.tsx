@@ -5,15 +5,14 @@ import { Touchable } from '@/components/controls/touchable';
 import { Column, Row } from '@/components/layout/stacks';
 import { AppText } from '@/components/visuals/app_text';
 import { Icon } from '@/components/visuals/icon';
-import { Picture } from '@/components/visuals/picture';
 import { Tag } from '@/components/visuals/tag';
 import { RADII, SPACING } from '@/constants/layout';
 import type { VenueSummary } from '@/generated/api';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
 import { formatDistance } from '@/lib/format/distance_format';
-import { getVenueIllustration } from '@/utils/cuisine_illustrations';
 import { joinFacts, pickByKey } from '@/utils/text';
 import { FavoriteButton } from './favorite_button';
+import { VenuePicture } from './venue_picture';
 
 const COVER_ASPECT_RATIOS = [1, 0.82, 1.2] as const;
 
@@ -33,16 +32,12 @@ export const VenueCard = memo(function VenueCard({ venue }: { venue: VenueSummar
         style={styles.card}
         onPress={() => router.push(`/venues/${venue.id}`)}
       >
-        <Picture
-          url={venue.coverThumbnailUrl}
-          illustration={getVenueIllustration(venue)}
-          style={[styles.cover, { aspectRatio: pickByKey(COVER_ASPECT_RATIOS, venue.name) }]}
-        >
+        <VenuePicture venue={venue} style={[styles.cover, { aspectRatio: pickByKey(COVER_ASPECT_RATIOS, venue.name) }]}>
           <Row>{venue.isNewlyOpened && <Tag label="New" icon="sparkles" tone="success" />}</Row>
           <Row>
             <Tag label={timing} icon="time" tone="overlay" />
           </Row>
-        </Picture>
+        </VenuePicture>
         <Column gap="xxs" style={styles.details}>
           <AppText variant="rowTitle" numberOfLines={2}>
             {venue.name}

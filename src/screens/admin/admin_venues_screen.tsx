@@ -4,23 +4,20 @@ import { RoundButton } from '@/components/controls/round_button';
 import { SearchField } from '@/components/forms/search_field';
 import { Screen } from '@/components/layout/screen';
 import { PagedList } from '@/components/lists/paged_list';
-import { ListRow, THUMBNAIL_STYLE } from '@/components/rows/list_row';
+import { ListRow } from '@/components/rows/list_row';
 import { StatusLine } from '@/components/rows/status_line';
 import { EmptyState } from '@/components/states/empty_state';
-import { Picture } from '@/components/visuals/picture';
+import { VenuePicture } from '@/components/venues/venue_picture';
 import type { AdminVenue } from '@/generated/api';
 import { useDebouncedValue } from '@/hooks/use_debounced_value';
 import { useAdminVenuePagesInfiniteQuery } from '@/repositories/management_repository';
-import { getVenueIllustration } from '@/utils/cuisine_illustrations';
 import { joinFacts } from '@/utils/text';
 
 function AdminVenueTile({ venue }: { venue: AdminVenue }): ReactElement {
   return (
     <ListRow
       variant="tile"
-      leading={
-        <Picture url={venue.coverThumbnailUrl} illustration={getVenueIllustration(venue)} style={THUMBNAIL_STYLE} />
-      }
+      leading={<VenuePicture venue={venue} />}
       title={venue.name}
       subtitle={joinFacts(venue.areaName, venue.staffCount === 0 ? 'No staff yet' : `${venue.staffCount} on staff`)}
       onPress={() => router.push(`/manage/${venue.id}`)}

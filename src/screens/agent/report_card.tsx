@@ -4,7 +4,7 @@ import { Button } from '@/components/controls/button';
 import { Touchable } from '@/components/controls/touchable';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/stacks';
-import { ImageViewer } from '@/components/media/image_viewer';
+import { MediaViewer } from '@/components/media/media_viewer';
 import { MediaImage } from '@/components/media/media_image';
 import { PersonRow } from '@/components/people/person_row';
 import { AppText } from '@/components/visuals/app_text';
@@ -16,7 +16,6 @@ import { useFeedback, type Confirmation } from '@/hooks/use_feedback';
 import { createThemedStyles } from '@/hooks/use_theme';
 import { formatElapsedTime } from '@/lib/format/date_format';
 import { joinFacts } from '@/utils/text';
-import { ReportedVideoViewer } from './reported_video_viewer';
 
 const WORDING_BY_TARGET_TYPE: Record<ReportTargetType, { tag: string; content: string }> = {
   user: { tag: 'Profile', content: 'the bio and profile photo' },
@@ -27,7 +26,7 @@ const WORDING_BY_TARGET_TYPE: Record<ReportTargetType, { tag: string; content: s
 function ReportedContent({ report: { media, excerpt } }: { report: OpenReport }): ReactElement {
   const styles = useStyles();
   const [isViewing, setIsViewing] = useState(false);
-  const Viewer = media?.mediaType === 'video' ? ReportedVideoViewer : ImageViewer;
+
   return (
     <Row gap="md" style={styles.content}>
       {media && (
@@ -44,7 +43,7 @@ function ReportedContent({ report: { media, excerpt } }: { report: OpenReport })
         {excerpt || 'No text'}
       </AppText>
       {media && isViewing && (
-        <Viewer media={media} label={`Reported ${media.mediaType}`} onClose={() => setIsViewing(false)} />
+        <MediaViewer media={media} label={`Reported ${media.mediaType}`} onClose={() => setIsViewing(false)} />
       )}
     </Row>
   );

@@ -4,16 +4,15 @@ import { APPEARANCE_BY_BOOKING_STATUS, formatPartySize } from '@/components/book
 import { Screen } from '@/components/layout/screen';
 import { Section } from '@/components/layout/section';
 import { PagedList } from '@/components/lists/paged_list';
-import { ListRow, THUMBNAIL_STYLE } from '@/components/rows/list_row';
+import { ListRow } from '@/components/rows/list_row';
 import { StatusLine } from '@/components/rows/status_line';
 import { EmptyState } from '@/components/states/empty_state';
-import { Picture } from '@/components/visuals/picture';
+import { VenuePicture } from '@/components/venues/venue_picture';
 import { Tag } from '@/components/visuals/tag';
 import type { Booking } from '@/generated/api';
 import { useNow } from '@/hooks/use_now';
 import { formatDayAndTime } from '@/lib/format/date_format';
 import { useBookingPagesInfiniteQuery } from '@/repositories/booking_repository';
-import { getVenueIllustration } from '@/utils/cuisine_illustrations';
 import { joinFacts } from '@/utils/text';
 
 function BookingTile({ booking, now }: { booking: Booking; now: Date }): ReactElement {
@@ -21,9 +20,7 @@ function BookingTile({ booking, now }: { booking: Booking; now: Date }): ReactEl
   return (
     <ListRow
       variant="tile"
-      leading={
-        <Picture url={venue.coverThumbnailUrl} illustration={getVenueIllustration(venue)} style={THUMBNAIL_STYLE} />
-      }
+      leading={<VenuePicture venue={venue} />}
       title={venue.name}
       subtitle={joinFacts(formatDayAndTime(booking.at, now, venue.timeZone), formatPartySize(booking.partySize))}
       trailing={booking.isUpcoming && discountPct > 0 && <Tag tone="success" label={`${discountPct}% off`} />}

@@ -15,8 +15,8 @@ import { StatusLine } from '@/components/rows/status_line';
 import { Notice } from '@/components/states/notice';
 import { QueryView } from '@/components/states/query_view';
 import { ScreenSkeleton } from '@/components/states/skeleton';
+import { VenuePicture } from '@/components/venues/venue_picture';
 import { AppText } from '@/components/visuals/app_text';
-import { Picture } from '@/components/visuals/picture';
 import { RADII } from '@/constants/layout';
 import { useCancelBookingMutation, useGetBookingQuery, type BookingDetail } from '@/generated/api';
 import { useAccount } from '@/hooks/use_account';
@@ -24,7 +24,6 @@ import { useFeedback } from '@/hooks/use_feedback';
 import { useNow } from '@/hooks/use_now';
 import { openDirections } from '@/lib/device/external_apps';
 import { formatDayAndTime } from '@/lib/format/date_format';
-import { getVenueIllustration } from '@/utils/cuisine_illustrations';
 import { InviteButton } from './invite_button';
 
 const COVER_HEIGHT = 160;
@@ -67,7 +66,7 @@ function BookingView({ booking, onRefresh }: { booking: BookingDetail; onRefresh
   return (
     <ScrollContent onRefresh={onRefresh}>
       <Column gap="md">
-        <Picture url={venue.coverThumbnailUrl} illustration={getVenueIllustration(venue)} style={styles.cover} />
+        <VenuePicture venue={venue} style={styles.cover} />
         <Column gap="xxs">
           <AppText variant="name">{venue.name}</AppText>
           <StatusLine {...APPEARANCE_BY_BOOKING_STATUS[booking.status]} />

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '@/components/layout/stacks';
-import { THUMBNAIL_STYLE } from '@/components/rows/list_row';
+import { VenuePicture } from '@/components/venues/venue_picture';
 import { AppText } from '@/components/visuals/app_text';
 import { GradientView } from '@/components/visuals/gradient_view';
-import { Picture } from '@/components/visuals/picture';
 import { RADII, SPACING } from '@/constants/layout';
 import type { Venue } from '@/generated/api';
-import { getVenueIllustration } from '@/utils/cuisine_illustrations';
 
 export function DiscountBanner({ venue }: { venue: Venue }): ReactElement {
   const hasDiscount = venue.tableDiscountPct > 0;
@@ -19,7 +17,7 @@ export function DiscountBanner({ venue }: { venue: Venue }): ReactElement {
           {hasDiscount ? `Locked in when you book at ${venue.name}` : venue.addressLine}
         </AppText>
       </Column>
-      <Picture url={venue.coverThumbnailUrl} illustration={getVenueIllustration(venue)} style={THUMBNAIL_STYLE} />
+      <VenuePicture venue={venue} />
     </GradientView>
   );
 }

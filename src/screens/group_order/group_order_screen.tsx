@@ -5,16 +5,15 @@ import { GroupOrderStatus } from '@/components/group_orders/group_order_status';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll_content';
 import { Column } from '@/components/layout/stacks';
-import { ListRow, THUMBNAIL_STYLE } from '@/components/rows/list_row';
+import { ListRow } from '@/components/rows/list_row';
 import { QueryView } from '@/components/states/query_view';
+import { VenuePicture } from '@/components/venues/venue_picture';
 import { AppText } from '@/components/visuals/app_text';
-import { Picture } from '@/components/visuals/picture';
 import type { GroupOrder } from '@/generated/api';
 import { useAccount } from '@/hooks/use_account';
 import { useLiveGroupOrder } from '@/hooks/use_live_group_order';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
 import { formatTime } from '@/lib/format/date_format';
-import { getVenueIllustration } from '@/utils/cuisine_illustrations';
 import { formatCount, joinFacts } from '@/utils/text';
 import { HostControls } from './host_controls';
 import { MemberDishes } from './member_dishes';
@@ -35,9 +34,7 @@ function GroupOrderDetails({
     <ScrollContent footer={canAct && actions} onRefresh={onRefresh}>
       <Column gap="md">
         <ListRow
-          leading={
-            <Picture url={venue.coverThumbnailUrl} illustration={getVenueIllustration(venue)} style={THUMBNAIL_STYLE} />
-          }
+          leading={<VenuePicture venue={venue} />}
           title={venue.name}
           subtitle={joinFacts(formatCount(members.length, 'person', 'people'), formatMoney(subtotal))}
         >

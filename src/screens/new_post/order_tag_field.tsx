@@ -6,14 +6,14 @@ import { Card } from '@/components/layout/card';
 import { Column, Row } from '@/components/layout/stacks';
 import { isOrderCompleted, summarizeLines } from '@/components/orders/order_labels';
 import { Sheet } from '@/components/overlays/sheet';
-import { ListRow, THUMBNAIL_STYLE } from '@/components/rows/list_row';
+import { ListRow } from '@/components/rows/list_row';
 import { SettingsGroup } from '@/components/rows/settings_group';
 import { SettingsRow } from '@/components/rows/settings_row';
 import { EmptyState } from '@/components/states/empty_state';
 import { QueryView } from '@/components/states/query_view';
 import { RowsSkeleton } from '@/components/states/skeleton';
+import { VenuePicture } from '@/components/venues/venue_picture';
 import { IconBadge } from '@/components/visuals/icon_badge';
-import { Picture } from '@/components/visuals/picture';
 import { useListOrdersQuery, type Order } from '@/generated/api';
 import { useAppDispatch } from '@/hooks/use_app_store';
 import { useFeedback } from '@/hooks/use_feedback';
@@ -25,7 +25,6 @@ import {
   type OrderTag,
   type PostDraft,
 } from '@/store/post_draft_slice';
-import { getVenueIllustration } from '@/utils/cuisine_illustrations';
 
 function OrderSheet({ onClose }: { onClose: () => void }): ReactElement {
   const dispatch = useAppDispatch();
@@ -47,13 +46,7 @@ function OrderSheet({ onClose }: { onClose: () => void }): ReactElement {
     return orders.map((order) => (
       <ListRow
         key={order.id}
-        leading={
-          <Picture
-            url={order.venue.coverThumbnailUrl}
-            illustration={getVenueIllustration(order.venue)}
-            style={THUMBNAIL_STYLE}
-          />
-        }
+        leading={<VenuePicture venue={order.venue} />}
         title={order.venue.name}
         subtitle={summarizeLines(order.items)}
         onPress={() => tagOrder(order)}

@@ -5,18 +5,17 @@ import { Screen } from '@/components/layout/screen';
 import { Row } from '@/components/layout/stacks';
 import { PagedList } from '@/components/lists/paged_list';
 import { APPEARANCE_BY_STATUS, isOrderCompleted, summarizeLines } from '@/components/orders/order_labels';
-import { ListRow, THUMBNAIL_STYLE } from '@/components/rows/list_row';
+import { ListRow } from '@/components/rows/list_row';
 import { StatusLine } from '@/components/rows/status_line';
 import { EmptyState } from '@/components/states/empty_state';
+import { VenuePicture } from '@/components/venues/venue_picture';
 import { AppText } from '@/components/visuals/app_text';
-import { Picture } from '@/components/visuals/picture';
 import type { Order } from '@/generated/api';
 import { useCartActions } from '@/hooks/use_cart_actions';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
 import { useNow } from '@/hooks/use_now';
 import { formatDay } from '@/lib/format/date_format';
 import { useOrderPagesInfiniteQuery } from '@/repositories/order_repository';
-import { getVenueIllustration } from '@/utils/cuisine_illustrations';
 import { joinFacts } from '@/utils/text';
 
 function OrderTile({ order, now }: { order: Order; now: Date }): ReactElement {
@@ -26,9 +25,7 @@ function OrderTile({ order, now }: { order: Order; now: Date }): ReactElement {
   return (
     <ListRow
       variant="tile"
-      leading={
-        <Picture url={venue.coverThumbnailUrl} illustration={getVenueIllustration(venue)} style={THUMBNAIL_STYLE} />
-      }
+      leading={<VenuePicture venue={venue} />}
       title={venue.name}
       subtitle={summarizeLines(order.items)}
       trailing={

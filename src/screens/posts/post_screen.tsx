@@ -6,7 +6,8 @@ import { Column, Row } from '@/components/layout/stacks';
 import { MediaImage } from '@/components/media/media_image';
 import { VideoPlayer } from '@/components/media/video_player';
 import { ViewerFrame } from '@/components/media/viewer_frame';
-import { ZoomableView } from '@/components/media/zoomable_view';
+
+import { ZoomableView } from '@/components/motion/gesture_views';
 import { SPACING } from '@/constants/layout';
 import { useGetPostQuery, type Post } from '@/generated/api';
 import { goBack } from '@/lib/navigation';

@@ -1,51 +1,50 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { cancelAnimation, Easing, ReduceMotion, withTiming, type SharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { MediaImage } from '@/components/media/media_image';
 import { VideoPlayer } from '@/components/media/video_player';
 import type { Media } from '@/generated/api';
+import { PROGRESS_STEP_MS } from './story_progress';
 
 const PHOTO_DURATION_MS = 6_000;
 const BACKDROP_BLUR_RADIUS = 40;
-/** The bar is a clock, so the system's reduced motion must not skip it to its end. */
-const LINEAR_TIMING = { easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
 interface StoryMediaProps {
   media: Media;
-  /** This component advances it from 0 to 1. */
-  progress: SharedValue<number>;
+  /** From 0 to 1. */
+  progress: number;
   isPaused: boolean;
+  onProgressChange: (progress: number) => void;
   onEnd: () => void;
   onError: () => void;
 }
 
-function StoryPhoto({ media, progress, isPaused, onEnd, onError }: StoryMediaProps): ReactElement {
+function StoryPhoto({ media, progress, isPaused, onProgressChange, onEnd, onError }: StoryMediaProps): ReactElement {
   const [isLoaded, setIsLoaded] = useState(false);
-  const handleEnd = useEffectEvent(onEnd);
+  const advanceProgress = useEffectEvent(() => {
+    if (progress === 1) onEnd();
+    else onProgressChange(Math.min(1, progress + PROGRESS_STEP_MS / PHOTO_DURATION_MS));
+  });
   useEffect(() => {
     if (isPaused || !isLoaded) return;
-    const endStory = (): void => handleEnd();
-    const duration = PHOTO_DURATION_MS * (1 - progress.get());
-    progress.set(
-      withTiming(1, { ...LINEAR_TIMING, duration }, (hasFinished) => {
-        if (hasFinished) scheduleOnRN(endStory);
-      }),
-    );
-    return () => cancelAnimation(progress);
-  }, [isPaused, isLoaded, progress]);
+    const timer = setInterval(() => advanceProgress(), PROGRESS_STEP_MS);
+    return () => clearInterval(timer);
+  }, [isPaused, isLoaded]);
 
   return (
     <MediaImage media={media} variant="full" contentFit="contain" onLoad={() => setIsLoaded(true)} onError={onError} />
   );
 }
 
-function StoryVideo({ media, progress, ...playerProps }: StoryMediaProps): ReactElement {
-  function showElapsedTime(elapsedSeconds: number): void {
-    progress.set(withTiming(Math.min(1, elapsedSeconds / (media.durationSeconds || 1)), LINEAR_TIMING));
-  }
-
-  return <VideoPlayer {...playerProps} url={media.url} onTimeChange={showElapsedTime} />;
+function StoryVideo({ media, isPaused, onProgressChange, onEnd, onError }: StoryMediaProps): ReactElement {
+  return (
+    <VideoPlayer
+      url={media.url}
+      isPaused={isPaused}
+      onTimeChange={(elapsedSeconds) => onProgressChange(Math.min(1, elapsedSeconds / (media.durationSeconds || 1)))}
+      onEnd={onEnd}
+      onError={onError}
+    />
+  );
 }
 
 export function StoryMedia(props: StoryMediaProps): ReactElement {

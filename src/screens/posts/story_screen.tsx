@@ -1,7 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+
 import { Screen } from '@/components/layout/screen';
+import { useReducedMotion } from '@/components/motion/motion_view';
 import { EmptyState } from '@/components/states/empty_state';
 import { api, useListStoriesQuery, type Post } from '@/generated/api';
 import { goBack } from '@/lib/navigation';

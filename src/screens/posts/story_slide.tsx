@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
 import { Chip } from '@/components/controls/chip';
 import { RoundButton } from '@/components/controls/round_button';
 import { Row } from '@/components/layout/stacks';
@@ -39,7 +38,7 @@ export function StorySlide({
 }: StorySlideProps): ReactElement {
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
-  const progress = useSharedValue(0);
+  const [progress, setProgress] = useState(0);
   // A finger, a dialog or a sheet suspends playback for as long as it is there.
   const [isSuspended, setIsSuspended] = useState(false);
   const [areViewsOpen, setAreViewsOpen] = useState(false);
@@ -87,6 +86,7 @@ export function StorySlide({
         media={story.media}
         progress={progress}
         isPaused={isPaused || isSuspended || areViewsOpen || isReplying || !isFocused || !isAppActive}
+        onProgressChange={setProgress}
         onEnd={() => onStep(1)}
         onError={() => setHasMediaFailed(true)}
       />

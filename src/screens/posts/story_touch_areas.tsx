@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { SWIPE_DISTANCE } from '@/components/media/zoomable_view';
-import { SPACING } from '@/constants/layout';
+import { Pressable, StyleSheet } from 'react-native';
+import { SwipeDownView } from '@/components/motion/gesture_views';
 import { goBack } from '@/lib/navigation';
 
 const HOLD_DELAY_MS = 250;
@@ -19,29 +17,21 @@ interface StoryTouchAreasProps {
 
 /** Covers a story: a tap steps, holding pauses, and a swipe down closes. */
 export function StoryTouchAreas({ onStep, onHoldChange }: StoryTouchAreasProps): ReactElement {
-  const swipeDown = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY(SPACING.xl)
-    .onEnd(({ translationY }) => {
-      if (translationY > SWIPE_DISTANCE) goBack();
-    });
   return (
-    <GestureDetector gesture={swipeDown}>
-      <View collapsable={false} style={styles.areas}>
-        {AREAS.map(({ label, step, flex }) => (
-          <Pressable
-            key={label}
-            role="button"
-            aria-label={label}
-            delayLongPress={HOLD_DELAY_MS}
-            style={{ flex }}
-            onPress={() => onStep(step)}
-            onLongPress={() => onHoldChange(true)}
-            onPressOut={() => onHoldChange(false)}
-          />
-        ))}
-      </View>
-    </GestureDetector>
+    <SwipeDownView style={styles.areas} onSwipeDown={goBack}>
+      {AREAS.map(({ label, step, flex }) => (
+        <Pressable
+          key={label}
+          role="button"
+          aria-label={label}
+          delayLongPress={HOLD_DELAY_MS}
+          style={{ flex }}
+          onPress={() => onStep(step)}
+          onLongPress={() => onHoldChange(true)}
+          onPressOut={() => onHoldChange(false)}
+        />
+      ))}
+    </SwipeDownView>
   );
 }
 

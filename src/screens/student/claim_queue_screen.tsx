@@ -5,7 +5,7 @@ import { Touchable } from '@/components/controls/touchable';
 import { Screen } from '@/components/layout/screen';
 import { Column, Row } from '@/components/layout/stacks';
 import { PagedList } from '@/components/lists/paged_list';
-import { ImageViewer } from '@/components/media/image_viewer';
+import { MediaViewer } from '@/components/media/media_viewer';
 import { ReasonSheet } from '@/components/overlays/reason_sheet';
 import { PersonRow } from '@/components/people/person_row';
 import { EmptyState } from '@/components/states/empty_state';
@@ -73,7 +73,7 @@ function ClaimCard({ claim }: { claim: PendingClaim }): ReactElement {
         />
       </Row>
       {openOverlay === 'photo' && imageUrl !== null && (
-        <ImageViewer media={{ url: imageUrl }} label="Student card" onClose={closeOverlay} />
+        <MediaViewer media={{ url: imageUrl }} label="Student card" onClose={closeOverlay} />
       )}
       {openOverlay === 'rejection' && (
         <ReasonSheet

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Row } from '@/components/layout/stacks';
 import { MapPin } from '@/components/map/map_pin';
+import { MotionView, type Motion } from '@/components/motion/motion_view';
 import { AppText } from '@/components/visuals/app_text';
 import { GradientView } from '@/components/visuals/gradient_view';
 import { Illustration } from '@/components/visuals/illustration';
@@ -14,7 +14,7 @@ import { getVenueIllustration } from '@/utils/cuisine_illustrations';
 import { getFirstName } from '@/utils/text';
 
 const SCOOTER_SIZE = 48;
-const MOVE_DURATION_MS = 1_200;
+const TRAVEL_MOTION: Motion = { transitionProperty: 'width', transitionDuration: '1200ms' };
 
 interface RouteProgressProps {
   order: Order;
@@ -26,16 +26,15 @@ interface RouteProgressProps {
 export function RouteProgress({ order, totalMeters, remainingMeters }: RouteProgressProps): ReactElement {
   const styles = useStyles();
   const percent = Math.max(0, Math.round(100 * (1 - remainingMeters / Math.max(totalMeters, 1))));
-  const travelledStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`, { duration: MOVE_DURATION_MS }) }));
 
   return (
     <GradientView gradient="peach" style={styles.panel}>
       <Row role="progressbar" aria-label="Delivery progress" aria-valuenow={percent}>
         <MapPin illustration={getVenueIllustration(order.venue)} />
         <View style={styles.track}>
-          <Animated.View style={[styles.travelled, travelledStyle]}>
+          <MotionView motion={TRAVEL_MOTION} style={[styles.travelled, { width: `${percent}%` }]}>
             <Illustration name="motorScooter" size={SCOOTER_SIZE} style={styles.scooter} />
-          </Animated.View>
+          </MotionView>
         </View>
         <MapPin illustration="house" />
       </Row>

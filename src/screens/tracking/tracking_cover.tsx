@@ -1,9 +1,9 @@
 import { getDistance } from 'geolib';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { MapPin } from '@/components/map/map_pin';
 import { MapView } from '@/components/map/map_view';
+import { MotionView, type Motion } from '@/components/motion/motion_view';
 import { APPEARANCE_BY_STATUS } from '@/components/orders/order_labels';
 import { GradientView } from '@/components/visuals/gradient_view';
 import { Illustration } from '@/components/visuals/illustration';
@@ -15,6 +15,13 @@ import { RouteProgress } from './route_progress';
 import { useTrackedOrder } from './use_tracked_order';
 
 const MIN_MAP_RADIUS_METERS = 300;
+const FLOAT_MOTION: Motion = {
+  animationName: { from: { transform: 'translateY(4px)' }, to: { transform: 'translateY(-4px)' } },
+  animationDuration: '1400ms',
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'ease-in-out',
+};
 
 function DeliveryMap({ order, address }: { order: Order; address: OrderAddress }): ReactElement {
   const { venue, courierLat, courierLng } = useTrackedOrder(order);
@@ -41,28 +48,18 @@ function DeliveryMap({ order, address }: { order: Order; address: OrderAddress }
 /** The map while the order travels, and an illustration of its status otherwise. */
 export function TrackingCover({ order }: { order: Order }): ReactElement {
   const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
+
   if (order.status === 'on_the_way' && order.address) return <DeliveryMap order={order} address={order.address} />;
 
   const { gradient, illustration } = APPEARANCE_BY_STATUS[order.status];
   return (
     <GradientView gradient={gradient} style={styles.illustrationCover}>
-      <Animated.View style={order.etaAt !== null && !isMotionReduced ? animations.float : undefined}>
+      <MotionView motion={order.etaAt === null ? undefined : FLOAT_MOTION}>
         <Illustration name={illustration} size={76} style={[styles.disc, { backgroundColor: colors.raised }]} />
-      </Animated.View>
+      </MotionView>
     </GradientView>
   );
 }
-
-const animations = css.create({
-  float: {
-    animationName: css.keyframes({ from: { transform: [{ translateY: 4 }] }, to: { transform: [{ translateY: -4 }] } }),
-    animationDuration: 1_400,
-    animationDirection: 'alternate',
-    animationIterationCount: 'infinite',
-    animationTimingFunction: 'ease-in-out',
-  },
-});
 
 const styles = StyleSheet.create({
   map: { height: 280, borderRadius: RADII.banner },

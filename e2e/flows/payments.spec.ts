@@ -1,12 +1,13 @@
 import {
   createScenario,
   createUniqueName,
+  createUser,
   creditWallet,
   deliverOrder,
   placeOrder,
   signIn,
 } from '../../test/support/api_fixtures';
-import { watchPayPal } from '../../test/support/payment_fixtures';
+import { addPayPalFault, watchPayPal } from '../../test/support/payment_fixtures';
 import { expect, signInThroughPicker, test } from '../support/fixtures';
 import { getButton, getText, openCheckoutWithItem, waitForTrackedOrder } from '../support/page_actions';
 import { chooseMethod, openApprovalWindow, payThroughPayPal } from '../support/payment_actions';
@@ -121,4 +122,19 @@ test('a payment is resumed after the page is loaded again', async ({ serverUrl, 
   await getButton(approvalWindow, 'Approve').click();
 
   await expect(getText(page, 'Waiting for Test Kitchen to accept.')).toBeVisible();
+});
+
+test('an agent pays a refund that PayPal refuses into the wallet', async ({ serverUrl, openApp }) => {
+  const { customer } = await createScenario(serverUrl);
+  const customerPage = await openApp(customer);
+  await openCheckoutWithItem(customerPage);
+  await payThroughPayPal(customerPage, 'Card');
+  const order = await waitForTrackedOrder(customerPage);
+  await addPayPalFault(serverUrl, 'refund', 'decline');
+  await customer.api.post(`/orders/${order.id}/cancel`);
+
+  const agentPage = await openApp(await createUser(serverUrl, { roles: ['agent'] }), '/agent/refunds');
+  await getButton(agentPage, 'Pay to wallet').click();
+  await getButton(agentPage, 'Pay it now').click();
+  await expect(getText(customerPage, '$10.00 refunded to your wallet')).toBeVisible();
 });

@@ -24,3 +24,14 @@ test('first use', async ({ openApp }) => {
   await getButton(page, 'Choose an area').click();
   await captureScreen(page, 'address_areas');
 });
+
+test('settings and wallet', async ({ openApp }) => {
+  const page = await openApp({ accountName: 'customer' }, '/wallet');
+  await captureScreen(page, 'wallet');
+  await page.goto('/settings');
+  await captureScreen(page, 'settings');
+  await getButton(page, 'Sign out').click();
+  await captureScreen(page, 'confirmation');
+  await page.goto('/staff');
+  await captureScreen(page, 'team_only');
+});

@@ -37,8 +37,11 @@ test('browsing', async ({ openApp }) => {
   await page.goto('/search');
   await captureScreen(page, 'search');
   await page.getByRole('searchbox').fill('chicken');
+  await captureScreen(page, 'search_places');
   await page.getByRole('tab', { name: 'Dishes' }).click();
   await captureScreen(page, 'search_dishes');
+  await page.getByRole('searchbox').fill('zzzz');
+  await captureScreen(page, 'search_empty');
 
   await page.goto('/');
   await page.getByRole('radio', { name: 'Grocery' }).click();
@@ -83,6 +86,24 @@ test('ordering', async ({ serverUrl, openApp }) => {
   await captureScreen(page, 'orders');
   await page.goto('/addresses');
   await captureScreen(page, 'addresses');
+});
+
+test('pickup, rejection and a closed venue', async ({ serverUrl, openApp }) => {
+  const scenario = await createScenario(serverUrl);
+  const { customer, staff, venue } = scenario;
+  const pickupOrder = await placeOrder(scenario, { mode: 'pickup' });
+  await prepareOrder(scenario, pickupOrder);
+  const page = await openApp(customer, `/orders/${pickupOrder.id}`);
+  await captureScreen(page, 'tracking_ready_for_pickup');
+  const { id } = await placeOrder(scenario);
+  await staff.api.post(`/orders/${id}/status`, { status: 'rejected', reason: 'Too busy right now' });
+  await page.goto(`/orders/${id}`);
+  await captureScreen(page, 'tracking_rejected');
+  await staff.api.patch(`/venues/${venue.id}`, { isPaused: true });
+  await page.goto(`/venues/${venue.id}`);
+  await captureScreen(page, 'venue_closed');
+  await page.goto('/');
+  await captureScreen(page, 'home_empty');
 });
 
 test('staff and courier', async ({ serverUrl, openApp }) => {

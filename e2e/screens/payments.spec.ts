@@ -47,6 +47,21 @@ test('paying by card', async ({ serverUrl, openApp }) => {
   await captureScreen(page, 'tracking_refunds');
 });
 
+test('unpaid payments', async ({ serverUrl, openApp }) => {
+  const { customer } = await createScenario(serverUrl);
+  const page = await openApp(customer);
+  await openCheckoutWithItem(page);
+  await chooseMethod(page, 'PayPal');
+  await openApprovalWindow(page);
+  await getButton(page, 'Cancel payment').click();
+  await captureScreen(page, 'payment_cancelled');
+  await getButton(page, 'Back to checkout').click();
+  await openApprovalWindow(page);
+  await customer.api.post('/dev/clock', { advanceSeconds: 900 });
+  await expect(getText(page, 'Payment expired')).toBeVisible();
+  await captureScreen(page, 'payment_expired');
+});
+
 test('offers and referrals', async ({ serverUrl, openApp }) => {
   const page = await openApp({ accountName: 'friend' });
   await captureScreen(page, 'home_promotions');

@@ -1,3 +1,14 @@
+const { withInfoPlist } = require('expo/config-plugins');
+
+/** expo-task-manager declares this mode for every app, and the courier's task needs only `location`. */
+function removeBackgroundFetch(config) {
+  return withInfoPlist(config, (plistConfig) => {
+    const { modResults: infoPlist } = plistConfig;
+    infoPlist.UIBackgroundModes = infoPlist.UIBackgroundModes.filter((mode) => mode !== 'fetch');
+    return plistConfig;
+  });
+}
+
 /** Adds to app.json what depends on a deployment's keys. */
 module.exports = function extendConfig({ config }) {
   const mapKeys = {
@@ -10,5 +21,5 @@ module.exports = function extendConfig({ config }) {
   if (iosUrlScheme) plugins.push(['react-native-nitro-google-signin', { iosUrlScheme }]);
 
   const android = { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_FILE };
-  return { ...config, android, plugins };
+  return removeBackgroundFetch({ ...config, android, plugins });
 };

@@ -51,10 +51,12 @@ test('an admin and staff take a new venue to its first delivered order', async (
   const staffPage = await openApp(staff, '/staff');
   await getButton(staffPage, 'Venue').click();
   await getButton(staffPage, /^Opening hours/).click();
-  await getButton(staffPage, 'Add hours on Monday').click();
-  await staffPage.getByLabel('Closes').fill('11:00');
-  await getButton(staffPage, 'Copy to all').click();
+  await getButton(staffPage, /^Monday/).click();
+  await staffPage.getByRole('radio', { name: 'All day' }).click();
+  await staffPage.getByRole('switch', { name: 'Same every day' }).click();
   await getButton(staffPage, 'Save hours').click();
+  await expect(getButton(staffPage, /^Sunday, Open 24 hours/)).toBeVisible();
+  await getButton(staffPage, 'Back').click();
   await getButton(staffPage, 'Menu').click();
   await getButton(staffPage, 'Import a spreadsheet').click();
   await importMenuFile(staffPage, 150);

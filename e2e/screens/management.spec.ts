@@ -27,8 +27,12 @@ test('venue management', async ({ serverUrl, openApp }) => {
     manage_venue: venuePath,
     manage_details: `${venuePath}/details`,
     manage_hours: `${venuePath}/hours`,
-    manage_menu: `${venuePath}/menu`,
   });
+  await getButton(page, /^Friday/).click();
+  await page.getByRole('radio', { name: 'Hours' }).click();
+  await captureScreen(page, 'manage_hours_day');
+
+  await capturePaths(page, { manage_menu: `${venuePath}/menu` });
   await getButton(page, /^Margherita pizza/).click();
   await captureScreen(page, 'manage_item');
   await getButton(page, 'Add an option').first().scrollIntoViewIfNeeded();

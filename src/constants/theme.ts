@@ -71,7 +71,7 @@ export const DARK_COLORS: ThemeColors = {
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
-/** The first four stand behind `text`; the level gradients stand behind `onMedia`. */
+/** The first four stand behind `text`; the others stand behind `onMedia`. */
 export const LIGHT_GRADIENTS = {
   peach: ['#FFEDD5', '#FFE0D3'] as Gradient,
   mint: ['#DCFCE7', '#CCF3EE'] as Gradient,
@@ -80,6 +80,7 @@ export const LIGHT_GRADIENTS = {
   silver: ['#64748B', '#293548'] as Gradient,
   gold: ['#A16207', '#6B3410'] as Gradient,
   platinum: ['#4F46E5', '#1E1B4B'] as Gradient,
+  call: ['#7C2D12', '#1C0B14'] as Gradient,
 };
 
 export type ThemeGradients = typeof LIGHT_GRADIENTS;
@@ -115,7 +116,7 @@ export interface Theme {
 
 /** A meaning that a tag or notice carries, as a pair of colours with enough contrast. */
 export const TONES = {
-  neutral: { foreground: 'secondaryText', background: 'fill' },
+  neutral: { foreground: 'secondaryText', background: 'skeleton' },
   primary: { foreground: 'onPrimaryContainer', background: 'primaryContainer' },
   success: { foreground: 'success', background: 'successContainer' },
   student: { foreground: 'student', background: 'studentContainer' },

@@ -63,6 +63,14 @@ it('sends the offer only once the call is accepted', async () => {
   expect(await waitForFrame(socket, 'call.offer')).toEqual({ callId, revision: 1, sdp: 'local offer' });
 });
 
+it("calls a friend from the friend's profile", async () => {
+  const { ada, grace, room } = await createDirectChat(server.url);
+  const socket = await openSocket(server.url, grace);
+  await openApp(ada, `/users/${grace.id}`);
+  await pressControl('Video call');
+  expect(await waitForFrame(socket, 'call.invite')).toMatchObject({ roomId: room.id });
+});
+
 it('sends its candidates', async () => {
   const { socket } = await connectCall();
   emitConnectionEvent('peerConnectionGotICECandidate', { sdp: {}, candidate: CANDIDATE });

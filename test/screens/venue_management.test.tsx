@@ -47,11 +47,23 @@ it('saves a new item with a decimal comma and an option group', async () => {
 
 it('saves hours past midnight as they were typed', async () => {
   const scenario = await openManagement('/hours', { venue: { openingHours: [] } });
-  await pressControl('Add hours on Friday');
+  await pressControl(/^Friday, Closed/);
+  await pressControl('Hours', 'radio');
   await typeText('Opens', '6pm');
   await typeText('Closes', '2:30');
   await pressControl('Save hours');
   await expectSaved(scenario, '', { openingHours: [{ day: 5, open: '18:00', close: '02:30' }] });
+});
+
+it('closes one day and keeps the others', async () => {
+  const mondayHours = { day: 1, open: '09:00', close: '17:00' };
+  const scenario = await openManagement('/hours', {
+    venue: { openingHours: [mondayHours, { ...mondayHours, day: 2 }] },
+  });
+  await pressControl(/^Tuesday/);
+  await pressControl('Closed', 'radio');
+  await pressControl('Save hours');
+  await expectSaved(scenario, '', { openingHours: [mondayHours] });
 });
 
 it('shows a refused time zone beside its field', async () => {

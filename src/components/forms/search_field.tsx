@@ -11,8 +11,9 @@ import { BaseInput } from './base_input';
 const MAX_QUERY_LENGTH = 100;
 
 interface SearchFieldProps {
-  /** Also the placeholder. */
   label: string;
+  /** By default, `label`. */
+  placeholder?: string;
   value: string;
   onChangeText: (value: string) => void;
   /** Called when the user submits or leaves the field. */

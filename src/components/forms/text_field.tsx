@@ -22,7 +22,11 @@ export function TextField({ label, prefix, hint, errorMessage, onBlur, ...inputP
         {label}
       </AppText>
       <Row gap="xs" style={[styles.box, isFocused && styles.focused, Boolean(errorMessage) && styles.invalid]}>
-        {prefix ? <AppText color="secondaryText">{prefix}</AppText> : null}
+        {prefix ? (
+          <AppText variant="input" color="secondaryText" style={styles.prefix}>
+            {prefix}
+          </AppText>
+        ) : null}
         <BaseInput
           aria-label={label}
           {...inputProps}
@@ -54,6 +58,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.error },
+  prefix: { flexShrink: 0 },
   input: { minHeight: 48, paddingVertical: SPACING.md },
   multiline: { minHeight: 84, textAlignVertical: 'top' },
 }));

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READING_WIDTH_STYLE } from '@/components/layout/reading_width';
 import { QueryView, type QueryResult } from '@/components/states/query_view';
@@ -59,14 +59,15 @@ export function ItemList<Item extends { id: string }>(props: ItemListProps<Item>
         )}
         ListHeaderComponent={header ? <View style={[gutterStyle, { paddingBottom: SPACING.md }]}>{header}</View> : null}
         ListEmptyComponent={
-          <View style={gutterStyle}>
-            <QueryView query={query} skeleton={skeleton}>
+          <View style={[gutterStyle, styles.state]}>
+            <QueryView query={query} skeleton={<View style={styles.skeleton}>{skeleton}</View>}>
               {() => emptyState}
             </QueryView>
           </View>
         }
         ListFooterComponent={footer}
         contentContainerStyle={{
+          flexGrow: 1,
           paddingTop: SPACING.sm,
           paddingHorizontal: SPACING.lg - gutterStyle.paddingHorizontal,
           paddingBottom: (bottomInset ?? insets.bottom) + SPACING.lg,
@@ -82,3 +83,9 @@ export function ItemList<Item extends { id: string }>(props: ItemListProps<Item>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1 },
+  // Cropped to the free space, so that a list with nothing to read does not scroll.
+  skeleton: { height: 160, flexGrow: 1, overflow: 'hidden' },
+});

@@ -5,15 +5,15 @@ import type { OrderMode, PaymentMethod, Quote } from '@/generated/api';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
 import { PAYMENT_METHOD_NAMES } from './order_labels';
 
-export function AmountRow({
-  label,
-  amount,
-  isTotal,
-}: {
+interface AmountRowProps {
   label: string;
   amount: number;
+  /** Shown instead of an amount of zero. */
+  zeroText?: string;
   isTotal?: boolean;
-}): ReactElement {
+}
+
+export function AmountRow({ label, amount, zeroText, isTotal }: AmountRowProps): ReactElement {
   const formatMoney = useMoneyFormatter();
   const variant = isTotal ? 'section' : 'body';
   return (
@@ -22,7 +22,7 @@ export function AmountRow({
         {label}
       </AppText>
       <AppText variant={variant} color={amount < 0 ? 'success' : 'text'} isTabular>
-        {formatMoney(amount)}
+        {amount === 0 && zeroText ? zeroText : formatMoney(amount)}
       </AppText>
     </Row>
   );
@@ -42,7 +42,7 @@ export function PriceBreakdown({ prices, mode, paymentMethod, amountDue }: Price
     <Column gap="sm">
       <AmountRow label="Subtotal" amount={subtotal} />
       {discount > 0 && <AmountRow label="Discount" amount={-discount} />}
-      {mode === 'delivery' && <AmountRow label="Delivery fee" amount={deliveryFee} />}
+      {mode === 'delivery' && <AmountRow label="Delivery fee" amount={deliveryFee} zeroText="Free" />}
       <AmountRow label="Total" amount={total} isTotal />
       {amountDue !== null && amountDue < total && <AmountRow label="Your share" amount={amountDue} isTotal />}
       {amountDue !== null && walletUsed > 0 && <AmountRow label="From wallet" amount={walletUsed} />}

@@ -1,23 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextField } from '@/components/forms/text_field';
-import { PAYMENT_METHOD_NAMES } from '@/components/orders/order_labels';
 import { SettingsGroup } from '@/components/rows/settings_group';
-import { ChoiceRow, SwitchRow } from '@/components/rows/settings_row';
-import type { IconName } from '@/components/visuals/icon';
+import { SwitchRow } from '@/components/rows/settings_row';
 import { SPACING } from '@/constants/layout';
-import type { PaymentMethod } from '@/generated/api';
 import { useAccount, useConfig } from '@/hooks/use_account';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
 import type { PaymentMethodChoice } from '@/hooks/use_payment_method';
 import { formatAmountInput, parseAmountInput } from '@/utils/money';
-
-const ICON_BY_METHOD: Record<PaymentMethod, IconName> = {
-  card: 'card-outline',
-  paypal: 'logo-paypal',
-  cash: 'cash-outline',
-  wallet: 'wallet-outline',
-};
+import { PaymentMethodTiles } from './payment_method_tiles';
 
 interface PaymentGroupProps {
   choice: PaymentMethodChoice;
@@ -45,16 +36,7 @@ export function PaymentGroup({ choice, walletAmount, onWalletAmountChange }: Pay
 
   return (
     <SettingsGroup title="Payment">
-      {choice.offeredMethods.map((method) => (
-        <ChoiceRow
-          key={method}
-          icon={ICON_BY_METHOD[method]}
-          title={PAYMENT_METHOD_NAMES[method]}
-          value={method === 'wallet' ? `${balanceText} available` : undefined}
-          isSelected={method === choice.paymentMethod}
-          onPress={() => choice.chooseMethod(method)}
-        />
-      ))}
+      <PaymentMethodTiles choice={choice} balanceText={balanceText} />
       {canAddWallet && (
         <SwitchRow
           icon="pie-chart-outline"

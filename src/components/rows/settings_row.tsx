@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Switch } from 'react-native-paper';
+import { ToggleSwitch, type ToggleSwitchProps } from '@/components/controls/toggle_switch';
 import { Touchable } from '@/components/controls/touchable';
 import { Column, Row } from '@/components/layout/stacks';
 import { AppText } from '@/components/visuals/app_text';
@@ -58,16 +58,12 @@ export function SettingsRow({ onPress, ...content }: RowContentProps & { onPress
   );
 }
 
-interface SwitchRowProps extends RowContentProps {
-  isOn: boolean;
-  isDisabled?: boolean;
-  onChange: (isOn: boolean) => void;
-}
+type SwitchRowProps = RowContentProps & Omit<ToggleSwitchProps, 'label'>;
 
 export function SwitchRow({ isOn, isDisabled, onChange, ...content }: SwitchRowProps): ReactElement {
   return (
     <InfoRow {...content}>
-      <Switch accessible aria-label={content.title} value={isOn} disabled={isDisabled} onValueChange={onChange} />
+      <ToggleSwitch label={content.title} isOn={isOn} isDisabled={isDisabled} onChange={onChange} />
     </InfoRow>
   );
 }

@@ -32,7 +32,7 @@ export function AppText({
       {...textProps}
       style={[
         TYPOGRAPHY[variant],
-        { color: colors[color ?? defaultColor], textAlign: align, flexShrink: 1 },
+        { color: colors[color ?? defaultColor], textAlign: align, flexShrink: 1, maxWidth: '100%' },
         isTabular && { fontVariant: ['tabular-nums'], flexShrink: 0 },
         isFlexible && { flex: 1 },
         style,

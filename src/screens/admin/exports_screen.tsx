@@ -17,23 +17,25 @@ export function ExportsScreen(): ReactElement {
   const { timeZone } = useConfig();
   const today = toCalendarDate(useNow(), timeZone);
   const lastMonthEnd = addCalendarDays(getMonthStart(today), -1);
-  const [period, setPeriod] = useState(`${getMonthStart(today)}_${today}`);
-  const [from = '', to = ''] = period.split('_');
-
   const presets = [
-    { label: 'Last 7 days', value: `${addCalendarDays(today, -7)}_${addCalendarDays(today, -1)}` },
-    { label: 'This month', value: `${getMonthStart(today)}_${today}` },
-    { label: 'Last month', value: `${getMonthStart(lastMonthEnd)}_${lastMonthEnd}` },
+    { label: 'Last 7 days', from: addCalendarDays(today, -7), to: addCalendarDays(today, -1) },
+    { label: 'This month', from: getMonthStart(today), to: today },
+    { label: 'Last month', from: getMonthStart(lastMonthEnd), to: lastMonthEnd },
   ];
-
+  const [{ from, to }, setPeriod] = useState({ from: getMonthStart(today), to: today });
   return (
     <Screen title="Exports">
       <ScrollContent>
         <Section title="Period">
-          <ChipGroup label="Common periods" choices={presets} value={period} onChange={setPeriod} />
+          <ChipGroup
+            label="Common periods"
+            choices={presets.map(({ label }, index) => ({ label, value: index }))}
+            value={presets.findIndex((preset) => preset.from === from && preset.to === to)}
+            onChange={(index) => setPeriod(presets[index] ?? { from, to })}
+          />
           <SettingsGroup>
-            <DateField label="From" value={from} onChange={(date) => setPeriod(`${date}_${to}`)} />
-            <DateField label="To" value={to} onChange={(date) => setPeriod(`${from}_${date}`)} />
+            <DateField label="From" value={from} onChange={(date) => setPeriod({ from: date, to })} />
+            <DateField label="To" value={to} onChange={(date) => setPeriod({ from, to: date })} />
           </SettingsGroup>
           <AppText variant="caption">{`Counts the orders completed on these days, in ${timeZone} time.`}</AppText>
         </Section>
@@ -43,13 +45,13 @@ export function ExportsScreen(): ReactElement {
               title="Venue sales"
               description="Orders, discounts, fees and refunds for each venue"
               url={`/exports/venue-sales?from=${from}&to=${to}`}
-              fileName={`venue_sales_${period}.csv`}
+              fileName={`venue_sales_${from}_${to}.csv`}
             />
             <DownloadRow
               title="Courier cash"
               description="What each courier collected"
               url={`/exports/courier-cash?from=${from}&to=${to}`}
-              fileName={`courier_cash_${period}.csv`}
+              fileName={`courier_cash_${from}_${to}.csv`}
             />
           </SettingsGroup>
         ) : (

@@ -84,12 +84,12 @@ function PromotionForm({ promotion }: { promotion?: ManagedPromotion }): ReactEl
               label="Percent off"
               invalidMessage="Enter a whole number from 1 to 100."
             />
-            <AmountField {...limitProps} name="maxDiscount" label="Up to" />
+            <AmountField {...limitProps} name="maxDiscount" label="Up to (optional)" placeholder="" />
           </FieldPair>
         ) : (
           <AmountField {...fieldProps} name="discountAmount" label="Amount off" />
         )}
-        <AmountField {...fieldProps} name="minSubtotal" label="Minimum order" placeholder="None" isOptional />
+        <AmountField {...fieldProps} name="minSubtotal" label="Minimum order" placeholder="0" isOptional />
       </Section>
       <PromotionAudienceFields control={control} />
       <FieldPair>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native-paper';
 import { RoundButton } from '@/components/controls/round_button';
+import { ToggleSwitch } from '@/components/controls/toggle_switch';
 import { Screen } from '@/components/layout/screen';
 import { PagedList } from '@/components/lists/paged_list';
 import { describeDiscount } from '@/components/promotions/promotion_labels';
@@ -43,13 +43,10 @@ function PromotionTile({ promotion, now }: { promotion: ManagedPromotion; now: D
         formatCount(promotion.redemptionCount, 'use'),
       )}
       trailing={
-        <Switch
-          accessible
-          aria-label={`${code} is switched on`}
-          value={promotion.isActive}
-          onValueChange={(isActive: boolean) =>
-            void updatePromotion({ id, body: { isActive } }).unwrap().catch(showError)
-          }
+        <ToggleSwitch
+          label={`${code} is switched on`}
+          isOn={promotion.isActive}
+          onChange={(isActive) => void updatePromotion({ id, body: { isActive } }).unwrap().catch(showError)}
         />
       }
       onPress={() => router.push(`/admin/promotions/${id}`)}

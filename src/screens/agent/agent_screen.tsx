@@ -53,15 +53,14 @@ function QueueTiles(): ReactElement {
     <TileGrid>
       <GradientTile
         title="Reports"
-        description="Flagged content"
+
         gradient="peach"
         illustration="triangularFlag"
         badgeCount={counts?.reportCount}
         onPress={() => router.push('/agent/reports')}
       />
       <GradientTile
-        title="Student cards"
-        description="Claims to check"
+        title="Students"
         gradient="lilac"
         illustration="graduationCap"
         badgeCount={counts?.studentClaimCount}
@@ -69,18 +68,11 @@ function QueueTiles(): ReactElement {
       />
       <GradientTile
         title="Refunds"
-        description="Stuck at PayPal"
+
         gradient="mint"
         illustration="purse"
         badgeCount={counts?.failingRefundCount}
         onPress={() => router.push('/agent/refunds')}
-      />
-      <GradientTile
-        title="Audit log"
-        description="What agents did"
-        gradient="sky"
-        illustration="receipt"
-        onPress={() => router.push('/agent/audit')}
       />
     </TileGrid>
   );
@@ -120,7 +112,10 @@ export function AgentScreen(): ReactElement {
     <Screen
       title="Agent"
       actions={
-        <RoundButton icon="search" label="Search people and orders" onPress={() => router.push('/agent/search')} />
+        <>
+          <RoundButton icon="document-text-outline" label="Audit log" onPress={() => router.push('/agent/audit')} />
+          <RoundButton icon="search" label="Search people and orders" onPress={() => router.push('/agent/search')} />
+        </>
       }
     >
       <PagedList

@@ -10,6 +10,7 @@ import { PersonRow } from '@/components/people/person_row';
 import { EmptyState } from '@/components/states/empty_state';
 import { RowsSkeleton } from '@/components/states/skeleton';
 import { Tag } from '@/components/visuals/tag';
+import { SPACING } from '@/constants/layout';
 import { useDebouncedValue } from '@/hooks/use_debounced_value';
 import { useAccountPagesInfiniteQuery, useOrderMatchPagesInfiniteQuery } from '@/repositories/agent_repository';
 import { joinFacts } from '@/utils/text';
@@ -59,7 +60,7 @@ export function AgentSearchScreen(): ReactElement {
     <Column style={READING_WIDTH_STYLE}>
       <HeaderBar>
         <BackButton />
-        <Column isFlexible>
+        <Column isFlexible style={{ paddingRight: SPACING.sm }}>
           <SearchField label="Name, phone or order code" autoFocus value={searchText} onChangeText={setSearchText} />
         </Column>
       </HeaderBar>

@@ -29,6 +29,7 @@ export function AuditRow({ record, onPress }: { record: AuditRecord; onPress?: (
   const { label, ...badge } = APPEARANCE_BY_ACTION[record.action];
   return (
     <ListRow
+      variant="tile"
       leading={<IconBadge {...badge} />}
       title={joinFacts(label, record.amount !== null && formatMoney(record.amount))}
       subtitle={record.userName}

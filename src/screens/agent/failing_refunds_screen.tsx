@@ -18,6 +18,11 @@ import { formatElapsedTime } from '@/lib/format/date_format';
 import { useFailingRefundPagesInfiniteQuery } from '@/repositories/agent_repository';
 import { formatCount, joinFacts } from '@/utils/text';
 
+/** PayPal names its reason with a code such as `REFUND_TIME_LIMIT_EXCEEDED`. */
+function describeRefusal(issueCode: string): string {
+  return `PayPal refused it: ${issueCode.toLowerCase().replaceAll('_', ' ')}.`;
+}
+
 function FailingRefundCard({ refund, now }: { refund: FailingRefund; now: Date }): ReactElement {
   const formatMoney = useMoneyFormatter();
   const { requestConfirmation, showError, showMessage } = useFeedback();
@@ -43,7 +48,7 @@ function FailingRefundCard({ refund, now }: { refund: FailingRefund; now: Date }
         title={`${formatMoney(amount)} to ${payerName}`}
         subtitle={joinFacts(formatCount(failureCount, 'failed attempt'), formatElapsedTime(refund.createdAt, now))}
       />
-      {lastFailure !== null && <AppText variant="secondary">{lastFailure}</AppText>}
+      {canSettle && lastFailure !== null && <AppText variant="secondary">{describeRefusal(lastFailure)}</AppText>}
       {!canSettle && <Notice message="PayPal may still pay this one, so it can't go to the wallet yet." />}
       <Row justify="flex-end" isWrapping>
         <Button

@@ -5,7 +5,6 @@ import { Card } from '@/components/layout/card';
 import { Section } from '@/components/layout/section';
 import { Row } from '@/components/layout/stacks';
 import { OrderCardHeader } from '@/components/orders/order_card_header';
-import { APPEARANCE_BY_STATUS } from '@/components/orders/order_labels';
 import { OrderReceipt } from '@/components/orders/order_receipt';
 import { OrderTimeline } from '@/components/orders/order_timeline';
 import { ReasonSheet } from '@/components/overlays/reason_sheet';
@@ -55,7 +54,7 @@ function OrderFact({ icon, text }: { icon: IconName; text: string }): ReactEleme
 function OrderSummary({ order }: { order: Order }): ReactElement {
   return (
     <Card>
-      <OrderCardHeader order={order} status={APPEARANCE_BY_STATUS[order.status].label} />
+      <OrderCardHeader order={order} />
       <OrderFact icon="storefront-outline" text={order.venue.name} />
       <OrderFact icon="location-outline" text={order.address?.line ?? 'Pickup at the venue'} />
       {order.mode === 'delivery' && <OrderFact icon="bicycle-outline" text={order.courierName ?? 'No courier'} />}

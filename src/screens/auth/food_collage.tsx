@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Illustration } from '@/components/visuals/illustration';
 import { Logo } from '@/components/visuals/logo';
 import type { IllustrationName } from '@/constants/illustrations';
-import { RADII } from '@/constants/layout';
+import { RADII, SUBTLE_SHADOW } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/use_theme';
 
 const DISHES: IllustrationName[] = [
@@ -49,5 +49,5 @@ export function FoodCollage({ size }: { size: number }): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   center: { alignItems: 'center', justifyContent: 'center' },
   table: { position: 'absolute', borderRadius: RADII.full, backgroundColor: colors.brand, opacity: 0.14 },
-  plate: { position: 'absolute', borderRadius: RADII.full, backgroundColor: colors.raised },
+  plate: { position: 'absolute', borderRadius: RADII.full, backgroundColor: colors.raised, boxShadow: SUBTLE_SHADOW },
 }));

@@ -1,8 +1,8 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Column, Row } from '@/components/layout/stacks';
+import { GradientView } from '@/components/visuals/gradient_view';
 import { RADII, SPACING } from '@/constants/layout';
 import { useAppDispatch } from '@/hooks/use_app_store';
 import { createThemedStyles } from '@/hooks/use_theme';
@@ -44,7 +44,7 @@ export default function CallScreen({ call }: { call: CallState }): ReactElement 
       {isLive && <CallEffects phase={phase} />}
       {/* The view stays while it is covered, because in a browser it also plays the sound. */}
       {isLive && remoteStreamKey ? <StreamView streamKey={remoteStreamKey} label={`${peer.name}'s video`} /> : null}
-      {!showsPeerVideo && <View style={styles.cover} />}
+      {!showsPeerVideo && <GradientView gradient="call" style={styles.cover} />}
       <SafeAreaView style={styles.content}>
         <Column isFlexible>
           {!showsPeerVideo && <CallStatus call={call} />}
@@ -60,7 +60,7 @@ export default function CallScreen({ call }: { call: CallState }): ReactElement 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cover: { position: 'absolute', inset: 0, backgroundColor: colors.media },
+  cover: { position: 'absolute', inset: 0 },
   content: { flex: 1, gap: SPACING.md, padding: SPACING.md },
   controls: {
     width: '100%',

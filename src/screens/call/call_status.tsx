@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { Column } from '@/components/layout/stacks';
+import { MotionView, type Motion } from '@/components/motion/motion_view';
 import { AppText } from '@/components/visuals/app_text';
-import { Avatar } from '@/components/visuals/avatar';
+import { Avatar, type AvatarOwner } from '@/components/visuals/avatar';
 import { RADII, SPACING } from '@/constants/layout';
 import { useErrorFormatter } from '@/hooks/use_error_formatter';
 import { useNow } from '@/hooks/use_now';
@@ -34,6 +35,29 @@ const STATUS_BY_OUTCOME: Record<CallOutcome, string> = {
   device_unavailable: "Your camera or microphone isn't available. Close any other app that is using it.",
 };
 
+const AVATAR_SIZE = 128;
+
+const PULSE_MOTION: Motion = {
+  animationName: { from: { transform: 'scale(0.9)' }, to: { transform: 'scale(1.08)' } },
+  animationDuration: '900ms',
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'ease-in-out',
+};
+
+function PeerPortrait({ peer, isRinging }: { peer: AvatarOwner; isRinging: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.portrait}>
+      <MotionView motion={isRinging ? PULSE_MOTION : undefined} style={styles.halos}>
+        <View style={[styles.halo, { inset: 0 }]} />
+        <View style={[styles.halo, { inset: SPACING.lg }]} />
+      </MotionView>
+      <Avatar person={peer} size={AVATAR_SIZE} />
+    </View>
+  );
+}
+
 /** Who the call is with and how it stands, in place of their video. */
 export function CallStatus({ call: { peer, phase, outcome, error } }: { call: CallState }): ReactElement {
   const styles = useStyles();
@@ -41,9 +65,7 @@ export function CallStatus({ call: { peer, phase, outcome, error } }: { call: Ca
   const status = outcome ? STATUS_BY_OUTCOME[outcome] : STATUS_BY_PHASE[phase];
   return (
     <Column gap="sm" align="center" justify="center" style={styles.status}>
-      <View style={[styles.ring, (phase === 'incoming' || phase === 'outgoing') && styles.ringing]}>
-        <Avatar person={peer} size={112} />
-      </View>
+      <PeerPortrait peer={peer} isRinging={phase === 'incoming' || phase === 'outgoing'} />
       <AppText variant="name" color="onMedia" align="center" role="heading" numberOfLines={2}>
         {peer.name}
       </AppText>
@@ -73,14 +95,9 @@ export function CallTimer({ call: { peer, peerControls, connectedAtMs = 0 } }: {
 const useStyles = createThemedStyles(({ colors }) => ({
   status: { position: 'absolute', inset: 0, padding: SPACING.lg },
   statusText: { maxWidth: 320 },
-  ring: {
-    marginBottom: SPACING.sm,
-    padding: SPACING.sm,
-    borderRadius: RADII.full,
-    borderWidth: 3,
-    borderColor: colors.mediaControl,
-  },
-  ringing: { borderColor: colors.brand },
+  portrait: { marginBottom: SPACING.lg, padding: SPACING.xxl },
+  halos: { position: 'absolute', inset: 0 },
+  halo: { position: 'absolute', borderRadius: RADII.full, backgroundColor: colors.brand, opacity: 0.22 },
   timer: {
     maxWidth: '60%',
     alignSelf: 'flex-start',

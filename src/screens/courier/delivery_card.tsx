@@ -3,7 +3,7 @@ import { Button } from '@/components/controls/button';
 import { RoundButton } from '@/components/controls/round_button';
 import { Card } from '@/components/layout/card';
 import { OrderCardHeader } from '@/components/orders/order_card_header';
-import { APPEARANCE_BY_STATUS, summarizeLines } from '@/components/orders/order_labels';
+import { summarizeLines } from '@/components/orders/order_labels';
 import { ListRow } from '@/components/rows/list_row';
 import { Notice } from '@/components/states/notice';
 import { AppText } from '@/components/visuals/app_text';
@@ -42,7 +42,7 @@ export function DeliveryCard({ order }: { order: AssignedOrder }): ReactElement 
 
   return (
     <Card role="group" aria-label={`Order ${order.shortCode}`}>
-      <OrderCardHeader order={order} status={APPEARANCE_BY_STATUS[order.status].label} />
+      <OrderCardHeader order={order} />
       <AppText variant="secondary">{summarizeLines(order.items)}</AppText>
       <ListRow
         leading={<IconBadge icon="storefront" />}

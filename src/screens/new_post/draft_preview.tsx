@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MediaBackdrop } from '@/components/media/media_backdrop';
 import { VideoPlayer } from '@/components/media/video_player';
 import { AppText } from '@/components/visuals/app_text';
 import { GradientView } from '@/components/visuals/gradient_view';
@@ -20,13 +21,16 @@ function FilePreview({ fileKey, mediaType }: NonNullable<PostDraft['file']>): Re
   if (!uri) return null;
   if (mediaType === 'video') return <VideoPlayer url={uri} isPaused hasControls />;
   return (
-    <Image
-      source={uri}
-      accessibilityLabel="Your photo"
-      contentFit="contain"
-      cachePolicy="none"
-      style={StyleSheet.absoluteFill}
-    />
+    <>
+      <MediaBackdrop media={{ url: uri, thumbnailUrl: uri }} />
+      <Image
+        source={uri}
+        accessibilityLabel="Your photo"
+        contentFit="contain"
+        cachePolicy="none"
+        style={StyleSheet.absoluteFill}
+      />
+    </>
   );
 }
 

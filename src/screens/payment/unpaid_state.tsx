@@ -46,7 +46,7 @@ export function UnpaidState({ payment, checkoutPath = '/checkout' }: UnpaidState
       <Notice
         tone="neutral"
         icon="shield-checkmark-outline"
-        message={describeCharge(payment, formatMoney) + (orderId ? '' : ' Your cart is as you left it.')}
+        message={describeCharge(payment, formatMoney) + (orderId ? '' : ' Your cart is saved.')}
       />
       <Button
         label={orderId ? 'Back to the order' : 'Back to checkout'}

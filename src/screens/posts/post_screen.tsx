@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '@/components/controls/round_button';
 import { Column, Row } from '@/components/layout/stacks';
+import { MediaBackdrop } from '@/components/media/media_backdrop';
 import { MediaImage } from '@/components/media/media_image';
 import { VideoPlayer } from '@/components/media/video_player';
 import { ViewerFrame } from '@/components/media/viewer_frame';
@@ -69,6 +70,7 @@ function GalleryPost({ post, previousPost, nextPost }: GalleryPostProps): ReactE
 
   return (
     <ViewerFrame header={header} footer={footer} isOnTop={isFocused}>
+      <MediaBackdrop media={post.media} />
       {post.mediaType === 'video' ? (
         <Column
           isFlexible

@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { MediaBackdrop } from '@/components/media/media_backdrop';
 import { MediaImage } from '@/components/media/media_image';
 import { VideoPlayer } from '@/components/media/video_player';
 import type { Media } from '@/generated/api';
 import { PROGRESS_STEP_MS } from './story_progress';
 
 const PHOTO_DURATION_MS = 6_000;
-const BACKDROP_BLUR_RADIUS = 40;
 
 interface StoryMediaProps {
   media: Media;
@@ -50,12 +49,8 @@ function StoryVideo({ media, isPaused, onProgressChange, onEnd, onError }: Story
 export function StoryMedia(props: StoryMediaProps): ReactElement {
   return (
     <>
-      <View style={styles.backdrop}>
-        <MediaImage media={props.media} variant="thumbnail" blurRadius={BACKDROP_BLUR_RADIUS} />
-      </View>
+      <MediaBackdrop media={props.media} />
       {props.media.mediaType === 'video' ? <StoryVideo {...props} /> : <StoryPhoto {...props} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ backdrop: { position: 'absolute', inset: -BACKDROP_BLUR_RADIUS, opacity: 0.45 } });

@@ -9,7 +9,6 @@ import { Notice } from '@/components/states/notice';
 import { QueryView } from '@/components/states/query_view';
 import { ScreenSkeleton } from '@/components/states/skeleton';
 import { LEVEL_NAMES } from '@/components/visuals/level_badge';
-import { Tag } from '@/components/visuals/tag';
 import { useGetProfileQuery, type Profile } from '@/generated/api';
 import { useAccount } from '@/hooks/use_account';
 import { useChatOpener } from '@/hooks/use_chat_opener';
@@ -20,7 +19,7 @@ import { ProfileOptions } from './profile_options';
 import { ProfileSummary } from './profile_summary';
 
 function UserProfile({ profile }: { profile: Profile }): ReactElement {
-  const { openDirectChat, isOpening } = useChatOpener();
+  const { openDirectChat, callFriend, isOpening } = useChatOpener();
   const firstName = getFirstName(profile.name);
   const statistics = [
     { label: 'Posts', value: profile.postCount },
@@ -45,7 +44,7 @@ function UserProfile({ profile }: { profile: Profile }): ReactElement {
       )}
       {profile.relationship === 'outgoing' && <Notice tone="neutral" icon="time" message="Friend request sent" />}
       {profile.relationship === 'friend' && (
-        <Row gap="md">
+        <Row>
           <Column isFlexible>
             <Button
               label="Message"
@@ -55,7 +54,9 @@ function UserProfile({ profile }: { profile: Profile }): ReactElement {
               onPress={() => openDirectChat(profile.id)}
             />
           </Column>
-          <Tag label="You're friends" icon="people" tone="success" />
+          <Column isFlexible>
+            <Button label="Video call" icon="videocam" variant="tonal" isCompact onPress={() => callFriend(profile)} />
+          </Column>
         </Row>
       )}
       <FriendAction person={profile} />

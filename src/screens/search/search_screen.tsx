@@ -29,6 +29,7 @@ export function SearchScreen(): ReactElement {
       <Column isFlexible>
         <SearchField
           label="Search places and dishes"
+          placeholder="Places and dishes"
           autoFocus
           value={typedText}
           onChangeText={setTypedText}

@@ -37,7 +37,7 @@ export function StaffBookingCard({ booking, now }: { booking: Booking; now: Date
         subtitle={joinFacts(hostName, formatPartySize(booking.partySize))}
         trailing={discountPct > 0 && <Tag tone="success" label={`${discountPct}% off`} />}
       >
-        <StatusLine {...APPEARANCE_BY_BOOKING_STATUS[booking.status]} />
+        {booking.status !== 'requested' && <StatusLine {...APPEARANCE_BY_BOOKING_STATUS[booking.status]} />}
       </ListRow>
       {booking.note !== null && <Notice icon="chatbox-ellipses" message={booking.note} />}
       {nextStatuses.length > 0 && (

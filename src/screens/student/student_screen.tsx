@@ -1,8 +1,11 @@
+import { router } from 'expo-router';
 import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { Button } from '@/components/controls/button';
+import { RoundButton } from '@/components/controls/round_button';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll_content';
+import { Column, Row } from '@/components/layout/stacks';
 import { UploadProgress } from '@/components/media/upload_progress';
 import { QueryView } from '@/components/states/query_view';
 import { ScreenSkeleton } from '@/components/states/skeleton';
@@ -64,17 +67,24 @@ function VerificationFlow({ verification }: { verification: StudentVerification 
   const { eligibleUntil, latestClaim } = verification;
   const needsCard = eligibleUntil === null && latestClaim?.status !== 'pending';
   const footer = (
-    <Button
-      label={needsCard ? 'Scan my card' : 'Scan another card'}
-      icon="scan"
-      variant={needsCard ? 'primary' : 'tonal'}
-      onPress={() => setStep({ name: 'camera' })}
-    />
+    <Row>
+      <Column isFlexible>
+        <Button
+          label={needsCard ? 'Scan my card' : 'Scan another card'}
+          icon="scan"
+          variant={needsCard ? 'primary' : 'tonal'}
+          onPress={() => setStep({ name: 'camera' })}
+        />
+      </Column>
+      <RoundButton icon="images-outline" label="Choose a photo" size={50} onPress={pickCard} />
+    </Row>
   );
   return (
     <ScrollContent footer={footer}>
       <VerificationStatus verification={verification} />
-      <Button label="Choose a photo" icon="images-outline" variant="text" onPress={pickCard} />
+      {eligibleUntil !== null && (
+        <Button label="See your offers" icon="pricetags" onPress={() => router.dismissTo('/')} />
+      )}
       <Suspense>{step.name === 'camera' && <CardCamera onCapture={readCard} onClose={showStatus} />}</Suspense>
     </ScrollContent>
   );

@@ -1,30 +1,25 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/controls/button';
-import { useCancelOrderMutation, type Order } from '@/generated/api';
+import { Column, Row } from '@/components/layout/stacks';
+import { isOrderCompleted } from '@/components/orders/order_labels';
+import type { Order } from '@/generated/api';
 import { useAccount } from '@/hooks/use_account';
+import { useAppDispatch } from '@/hooks/use_app_store';
 import { useCartActions } from '@/hooks/use_cart_actions';
-import { useFeedback } from '@/hooks/use_feedback';
+import { orderTagged } from '@/store/post_draft_slice';
 
-export function OrderActions({ order }: { order: Order }): ReactElement | null {
-  const { requestConfirmation, showError } = useFeedback();
+/** What follows an order that has ended. */
+export function OrderActions({ order }: { order: Order }): ReactElement {
+  const dispatch = useAppDispatch();
   const { repeatOrder, restoreSplit } = useCartActions();
   const isOrganiser = order.userId === useAccount().id;
-  const [cancelOrder, { isLoading: isCancelling }] = useCancelOrderMutation();
 
-  async function cancelWithConsent(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Cancel this order?',
-      message: "Anything you've paid goes back the way it came.",
-      confirmLabel: 'Yes, cancel it',
-      cancelLabel: 'Keep order',
-      isDestructive: true,
-    });
-    if (isConfirmed) await cancelOrder({ id: order.id, body: {} }).unwrap().catch(showError);
+  function startPost(): void {
+    dispatch(orderTagged(order));
+    router.push('/new-post');
   }
 
-  if (order.nextStatuses.includes('cancelled'))
-    return <Button label="Cancel order" variant="danger" isBusy={isCancelling} onPress={cancelWithConsent} />;
   const isFailedSplit = order.status === 'cancelled' && order.shares?.some(({ status }) => status !== 'paid');
   if (isFailedSplit && order.groupOrderId) {
     return (
@@ -37,5 +32,14 @@ export function OrderActions({ order }: { order: Order }): ReactElement | null {
   }
   if (isFailedSplit && isOrganiser)
     return <Button label="Restore cart" icon="bag-handle" onPress={() => restoreSplit(order)} />;
-  return order.etaAt === null ? <Button label="Reorder" icon="repeat" onPress={() => repeatOrder(order)} /> : null;
+  return (
+    <Row>
+      {isOrderCompleted(order) && (
+        <Button label="Post this meal" icon="camera-outline" variant="tonal" onPress={startPost} />
+      )}
+      <Column isFlexible>
+        <Button label="Reorder" icon="repeat" onPress={() => repeatOrder(order)} />
+      </Column>
+    </Row>
+  );
 }

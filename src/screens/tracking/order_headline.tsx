@@ -20,7 +20,7 @@ function describeCancellation({ shares = [] }: OrderDetail): string {
 }
 
 function describeStatus(order: OrderDetail): string {
-  const { status, mode, venue, scheduledFor, courierName, shortCode, timeline } = order;
+  const { status, mode, venue, scheduledFor, courierName, timeline } = order;
   const reason = timeline.at(-1)?.reason;
   switch (status) {
     case 'awaiting_split':
@@ -34,7 +34,7 @@ function describeStatus(order: OrderDetail): string {
     case 'preparing':
       return `${venue.name} is preparing your order.`;
     case 'ready':
-      if (mode === 'pickup') return `Give the code ${shortCode} at the counter.`;
+      if (mode === 'pickup') return `Packed and waiting for you at ${venue.name}.`;
       return courierName ? `Packed and waiting for ${courierName}.` : "Packed. We're finding you a courier.";
     case 'on_the_way':
       return 'Your order is on its way to you.';

@@ -9,8 +9,8 @@ import type { Order } from '@/generated/api';
 import { useFeedback } from '@/hooks/use_feedback';
 import { openDirections } from '@/lib/device/external_apps';
 
-/** Who makes the order, who carries it, and where it goes. */
-export function OrderParties({ order: { venue, mode, courierName, address } }: { order: Order }): ReactElement {
+/** Who makes the order, and where it goes. */
+export function OrderParties({ order: { venue, mode, address } }: { order: Order }): ReactElement {
   const { showError } = useFeedback();
   return (
     <Card gap="sm">
@@ -30,13 +30,7 @@ export function OrderParties({ order: { venue, mode, courierName, address } }: {
         }
         onPress={() => router.push(`/venues/${venue.id}`)}
       />
-      {courierName !== null && (
-        <ListRow
-          leading={<Avatar person={{ name: courierName }} size={44} />}
-          title={courierName}
-          subtitle="Your courier"
-        />
-      )}
+
       {address && <ListRow leading={<IconBadge icon="location" />} title={address.label} subtitle={address.line} />}
     </Card>
   );

@@ -1,24 +1,24 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/controls/button';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll_content';
 import { TwoPanes } from '@/components/layout/two_panes';
 import { PushPrompt } from '@/components/notifications/push_prompt';
+import { isOrderAborted, isOrderCompleted } from '@/components/orders/order_labels';
 import { OrderReceipt } from '@/components/orders/order_receipt';
 import { OrderTimeline } from '@/components/orders/order_timeline';
-import { PostOrderButton } from '@/components/posts/post_order_button';
 import { ShareBreakdown } from '@/components/splits/share_breakdown';
 import { ShareList } from '@/components/splits/share_list';
 import { QueryView } from '@/components/states/query_view';
 import { ScreenSkeleton } from '@/components/states/skeleton';
 import { useGetOrderQuery } from '@/generated/api';
 import { useAccount } from '@/hooks/use_account';
-import { useChatOpener } from '@/hooks/use_chat_opener';
 import { useLayout } from '@/hooks/use_layout';
 import { findRequestedShare } from '@/utils/shares';
+import { HandoverCard } from './handover_card';
 import { OrderActions } from './order_actions';
 import { OrderHeadline } from './order_headline';
+import { OrderHelp } from './order_help';
 import { OrderParties } from './order_parties';
 import { RatingCard } from './rating_card';
 import { ShareActions } from './share_actions';
@@ -30,7 +30,7 @@ const ETA_REFRESH_INTERVAL_MS = 60_000;
 export function TrackingScreen(): ReactElement {
   const { orderId } = useLocalSearchParams<{ orderId: string }>();
   const { isDesktop } = useLayout();
-  const { openSupportChat, isOpening } = useChatOpener();
+
   const query = useGetOrderQuery({ id: orderId }, { pollingInterval: ETA_REFRESH_INTERVAL_MS });
   const account = useAccount();
   const requestedShare = query.currentData && findRequestedShare(query.currentData, account.id);
@@ -50,22 +50,16 @@ export function TrackingScreen(): ReactElement {
                   <OrderHeadline order={order} />
                   {requestedShare && <ShareBreakdown order={order} share={requestedShare} />}
                   {order.shares && <ShareList shares={order.shares} />}
+                  {order.etaAt !== null && <HandoverCard order={order} />}
                   {order.etaAt !== null && <PushPrompt benefit="Follow this order without keeping Tuckin open." />}
                   {(order.canRate || order.rating !== null) && <RatingCard order={order} />}
+                  {(isOrderCompleted(order) || isOrderAborted(order)) && <OrderActions order={order} />}
                   <OrderTimeline timeline={order.timeline} mode={order.mode} timeZone={order.venue.timeZone} />
-                  <PostOrderButton order={order} />
-                  <OrderActions order={order} />
-                  <Button
-                    label="Chat with support"
-                    icon="headset-outline"
-                    variant="neutral"
-                    isBusy={isOpening}
-                    onPress={() => openSupportChat(order.id)}
-                  />
                 </>
               }
               end={
                 <>
+                  <OrderHelp order={order} />
                   <OrderParties order={order} />
                   <OrderReceipt order={order} />
                 </>

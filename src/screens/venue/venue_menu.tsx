@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UNDERLINE_TABS_HEIGHT, UnderlineTabs } from '@/components/controls/underline_tabs';
 import { DOCK_CARD_INSET } from '@/components/layout/floating_dock';
 import { EmptyState } from '@/components/states/empty_state';
+import { NoMatchState } from '@/components/states/no_match_state';
 import { QueryView, type QueryResult } from '@/components/states/query_view';
 import { HEADER_HEIGHT, SPACING } from '@/constants/layout';
 import type { MenuItem, Venue } from '@/generated/api';
@@ -89,11 +90,7 @@ export function VenueMenu({ venue, menuQuery, initialItemId, width }: VenueMenuP
           <QueryView query={menuQuery}>
             {() =>
               query ? (
-                <EmptyState
-                  illustration="magnifier"
-                  title={`Nothing matches “${query}”`}
-                  hint="Check the spelling, or try a shorter search."
-                />
+                <NoMatchState query={query} />
               ) : (
                 <EmptyState
                   illustration="cooking"

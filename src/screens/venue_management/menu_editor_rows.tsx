@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Switch } from 'react-native-paper';
 import { Button } from '@/components/controls/button';
 import { RoundButton } from '@/components/controls/round_button';
+import { ToggleSwitch } from '@/components/controls/toggle_switch';
 import { FormField } from '@/components/forms/form_field';
 import { Section } from '@/components/layout/section';
 import { Row } from '@/components/layout/stacks';
@@ -96,13 +96,10 @@ export function EditorItemTile({ item, isReordering }: { item: MenuItem; isReord
   const { showError } = useFeedback();
   const [updateMenuItem] = useUpdateMenuItemMutation();
   const availabilitySwitch = (
-    <Switch
-      accessible
-      aria-label={`${item.name} is available`}
-      value={item.available}
-      onValueChange={(available: boolean) =>
-        void updateMenuItem({ id: item.id, body: { available } }).unwrap().catch(showError)
-      }
+    <ToggleSwitch
+      label={`${item.name} is available`}
+      isOn={item.available}
+      onChange={(available) => void updateMenuItem({ id: item.id, body: { available } }).unwrap().catch(showError)}
     />
   );
   return (

@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/screen';
 import { Column, Row } from '@/components/layout/stacks';
 import { ItemList } from '@/components/lists/item_list';
 import { EmptyState } from '@/components/states/empty_state';
+import { NoMatchState } from '@/components/states/no_match_state';
 import { useGetMenuQuery } from '@/generated/api';
 import { buildMenuRows, createMenuSearch } from '@/utils/menu_rows';
 import { EditorCategoryRow, EditorItemTile } from './menu_editor_rows';
@@ -40,11 +41,7 @@ export function MenuEditorScreen(): ReactElement {
     </Column>
   );
   const emptyState = query ? (
-    <EmptyState
-      illustration="magnifier"
-      title={`Nothing matches “${query}”`}
-      hint="Check the spelling, or try a shorter search."
-    />
+    <NoMatchState query={query} />
   ) : (
     <EmptyState
       illustration="cooking"

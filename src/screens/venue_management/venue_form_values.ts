@@ -2,6 +2,9 @@ import type { CreateVenueApiArg, Venue, VenueType } from '@/generated/api';
 import { formatAmountInput, parseAmountInput, type Currency } from '@/utils/money';
 import { parseCoordinates, parseListInput, parseNumberInput, requireParsed } from '@/utils/number_input';
 
+/** About 10 cm. */
+const COORDINATE_DECIMALS = 6;
+
 type TextFieldName = 'name' | 'description' | 'cuisines' | 'addressLine' | 'areaName' | 'coordinates' | 'timeZone';
 type NumberFieldName = 'deliveryRadiusKm' | 'deliveryFee' | 'minOrder' | 'seatCapacity' | 'tableDiscountPct';
 
@@ -40,7 +43,7 @@ export function toVenueFormValues(venue: Venue, currency: Currency): VenueFormVa
     cuisines: venue.cuisines.join(', '),
     addressLine,
     areaName,
-    coordinates: `${venue.lat}, ${venue.lng}`,
+    coordinates: [venue.lat, venue.lng].map((degrees) => degrees.toFixed(COORDINATE_DECIMALS)).join(', '),
     timeZone,
     deliveryRadiusKm: String(venue.deliveryRadiusKm),
     deliveryFee: formatAmountInput(venue.deliveryFee, currency),

@@ -1,4 +1,4 @@
-import { createContext, use, type ComponentType, type ReactElement, type Ref } from 'react';
+import { createContext, createElement, use, type ComponentType, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/use_theme';
@@ -13,19 +13,16 @@ export const InputComponentContext = createContext<ComponentType<BaseInputProps>
 /** A bare, themed input. */
 export function BaseInput({ style, ...inputProps }: BaseInputProps): ReactElement {
   const { colors, isDark } = useTheme();
-  const Input = use(InputComponentContext);
-  return (
-    <Input
-      placeholderTextColor={colors.placeholder}
-      selectionColor={colors.brand}
-      keyboardAppearance={isDark ? 'dark' : 'light'}
-      {...inputProps}
-      // The surrounding field draws the focus ring.
-      style={[
-        TYPOGRAPHY.input,
-        { flex: 1, minWidth: 0, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
-        style,
-      ]}
-    />
-  );
+  return createElement(use(InputComponentContext), {
+    placeholderTextColor: colors.placeholder,
+    selectionColor: colors.brand,
+    keyboardAppearance: isDark ? 'dark' : 'light',
+    ...inputProps,
+    // The surrounding field draws the focus ring.
+    style: [
+      TYPOGRAPHY.input,
+      { flex: 1, minWidth: 0, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
+      style,
+    ],
+  });
 }

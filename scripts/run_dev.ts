@@ -1,5 +1,5 @@
 import { concurrently } from 'concurrently';
-import { OFFLINE_EXPO_ENVIRONMENT } from './expo_cli';
+import { getMetroCommand } from './metro_command';
 
 const apiPort = process.env.PORT || '3000';
 const appPort = Number(process.env.APP_PORT || 8081);
@@ -7,11 +7,7 @@ const appPort = Number(process.env.APP_PORT || 8081);
 const { result } = concurrently(
   [
     { name: 'server', command: 'npm run dev --silent --prefix server', env: { PORT: apiPort } },
-    {
-      name: 'app',
-      command: `expo start --dev-client --scheme tuckin --port ${appPort} dev`,
-      env: { ...OFFLINE_EXPO_ENVIRONMENT, EXPO_PUBLIC_DEV_API_PORT: apiPort },
-    },
+    { name: 'app', ...getMetroCommand(apiPort, appPort) },
   ],
   { killOthersOn: ['failure', 'success'], prefixColors: ['yellow', 'cyan'] },
 );

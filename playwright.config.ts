@@ -34,6 +34,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/flows' },
+    // After the flows, because bundling takes every core.
+    { name: 'metro', testDir: 'e2e/metro', timeout: 600_000, dependencies: ['e2e'] },
     { name: 'screenshots', testDir: 'e2e/screens', timeout: 600_000 },
   ],
 });

@@ -10,7 +10,7 @@ import { BaseInput } from './base_input';
 
 const MAX_QUERY_LENGTH = 100;
 
-interface SearchFieldProps {
+export interface SearchFieldProps {
   label: string;
   /** By default, `label`. */
   placeholder?: string;

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADII } from '@/constants/layout';
 import { PASTEL_GRADIENT_NAMES } from '@/constants/theme';
@@ -14,21 +14,17 @@ export interface AvatarOwner {
   avatarUrl?: string | null;
 }
 
+/** Shows initials until the photo has loaded, and when there is none. */
 export function Avatar({ person, size }: { person: AvatarOwner; size: number }): ReactElement {
+  const [loadedUrl, setLoadedUrl] = useState<string>();
+  const { avatarUrl } = person;
   return (
     <GradientView
       aria-hidden
       gradient={pickByKey(PASTEL_GRADIENT_NAMES, person.name)}
       style={[styles.disc, { width: size, height: size }]}
     >
-      {person.avatarUrl ? (
-        <Image
-          source={person.avatarUrl}
-          recyclingKey={person.avatarUrl}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
+      {(!avatarUrl || avatarUrl !== loadedUrl) && (
         <AppText
           variant="rowTitle"
           allowFontScaling={false}
@@ -37,6 +33,15 @@ export function Avatar({ person, size }: { person: AvatarOwner; size: number }):
           {getInitials(person.name)}
         </AppText>
       )}
+      {avatarUrl ? (
+        <Image
+          source={avatarUrl}
+          recyclingKey={avatarUrl}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+          onLoad={() => setLoadedUrl(avatarUrl)}
+        />
+      ) : null}
     </GradientView>
   );
 }

@@ -4,11 +4,13 @@ import { Screen } from '@/components/layout/screen';
 import { EmptyState } from '@/components/states/empty_state';
 import type { Role } from '@/generated/api';
 import { useAccount } from '@/hooks/use_account';
+import { useStackOptions } from '@/hooks/use_stack_options';
 
 /** The layout of a work mode: its screens open only for an account with one of `roles`. */
 export function RoleGate({ roles }: { roles: Role[] }): ReactElement {
   const account = useAccount();
-  if (roles.some((role) => account.roles.includes(role))) return <Stack screenOptions={{ headerShown: false }} />;
+  const stackOptions = useStackOptions();
+  if (roles.some((role) => account.roles.includes(role))) return <Stack screenOptions={stackOptions} />;
   return (
     <Screen title="Team only">
       <EmptyState

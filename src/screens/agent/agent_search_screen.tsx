@@ -1,16 +1,13 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { UnderlineTabs } from '@/components/controls/underline_tabs';
-import { SearchField } from '@/components/forms/search_field';
-import { READING_WIDTH_STYLE } from '@/components/layout/reading_width';
-import { BackButton, HeaderBar, ScreenFrame } from '@/components/layout/screen';
-import { Column } from '@/components/layout/stacks';
+import { ScreenFrame } from '@/components/layout/screen';
+import { SearchHeader } from '@/components/layout/search_header';
 import { PagedList } from '@/components/lists/paged_list';
 import { PersonRow } from '@/components/people/person_row';
 import { EmptyState } from '@/components/states/empty_state';
 import { RowsSkeleton } from '@/components/states/skeleton';
 import { Tag } from '@/components/visuals/tag';
-import { SPACING } from '@/constants/layout';
 import { useDebouncedValue } from '@/hooks/use_debounced_value';
 import { useAccountPagesInfiniteQuery, useOrderMatchPagesInfiniteQuery } from '@/repositories/agent_repository';
 import { joinFacts } from '@/utils/text';
@@ -57,13 +54,7 @@ export function AgentSearchScreen(): ReactElement {
   const [tab, setTab] = useState<'people' | 'orders'>('people');
   const query = useDebouncedValue(searchText.trim());
   const header = (
-    <Column style={READING_WIDTH_STYLE}>
-      <HeaderBar>
-        <BackButton />
-        <Column isFlexible style={{ paddingRight: SPACING.sm }}>
-          <SearchField label="Name, phone or order code" autoFocus value={searchText} onChangeText={setSearchText} />
-        </Column>
-      </HeaderBar>
+    <SearchHeader label="Name, phone or order code" value={searchText} onChangeText={setSearchText}>
       <UnderlineTabs
         label="Results"
         choices={[
@@ -73,7 +64,7 @@ export function AgentSearchScreen(): ReactElement {
         value={tab}
         onChange={setTab}
       />
-    </Column>
+    </SearchHeader>
   );
   return (
     <ScreenFrame header={header}>

@@ -3,16 +3,16 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { FeedbackProvider } from '@/components/shell/feedback_provider';
 import { useAppSelector } from '@/hooks/use_app_store';
-import { useTheme } from '@/hooks/use_theme';
+import { useStackOptions } from '@/hooks/use_stack_options';
 
 export function RootLayout(): ReactElement {
-  const { colors } = useTheme();
+  const stackOptions = useStackOptions();
   const user = useAppSelector((state) => state.account.user);
   useEffect(() => hideSplashScreen(), []);
 
   return (
     <FeedbackProvider>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
+      <Stack screenOptions={stackOptions}>
         <Stack.Protected guard={user?.isOnboarded === true}>
           <Stack.Screen name="(app)" />
         </Stack.Protected>

@@ -8,7 +8,7 @@ import { RewardCelebration } from '@/components/wallet/reward_celebration';
 import { useGetAccountQuery, useGetConfigQuery, useListAddressesQuery } from '@/generated/api';
 import { useAppSelector } from '@/hooks/use_app_store';
 import { useLayout } from '@/hooks/use_layout';
-import { useTheme } from '@/hooks/use_theme';
+import { useStackOptions } from '@/hooks/use_stack_options';
 import { PaymentResumer } from './payment_resumer';
 import { CallOverlay } from '@/screens/call/call_overlay';
 import { PushHandler } from './push_handler';
@@ -22,7 +22,7 @@ function AccountSync(): null {
 }
 
 export function SignedInLayout(): ReactElement | null {
-  const { colors } = useTheme();
+  const stackOptions = useStackOptions();
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
   const isSignedIn = useAppSelector((state) => state.account.user !== null);
@@ -36,7 +36,7 @@ export function SignedInLayout(): ReactElement | null {
       <Row gap="none" align="stretch" isFlexible style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
         {isTablet && <Sidebar />}
         <Column role="main" isFlexible>
-          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+          <Stack screenOptions={stackOptions} />
           <RewardCelebration />
         </Column>
       </Row>

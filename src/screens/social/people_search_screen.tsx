@@ -1,14 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { SearchField } from '@/components/forms/search_field';
-import { BackButton, HeaderBar, ScreenFrame } from '@/components/layout/screen';
+import { ScreenFrame } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll_content';
-import { Column } from '@/components/layout/stacks';
+import { SearchHeader } from '@/components/layout/search_header';
 import { ItemList } from '@/components/lists/item_list';
 import { ProfileLinkRow } from '@/components/people/profile_link_row';
 import { EmptyState } from '@/components/states/empty_state';
 import { RowsSkeleton } from '@/components/states/skeleton';
-import { SPACING } from '@/constants/layout';
 import { useSearchPeopleQuery } from '@/generated/api';
 import { useDebouncedValue } from '@/hooks/use_debounced_value';
 import { joinFacts } from '@/utils/text';
@@ -41,14 +38,7 @@ function PeopleResults({ query }: { query: string }): ReactElement {
 export function PeopleSearchScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.replace(/^[\s@]+/, '').trim());
-  const header = (
-    <HeaderBar>
-      <BackButton />
-      <Column isFlexible style={styles.field}>
-        <SearchField label="Username or name" autoFocus value={searchText} onChangeText={setSearchText} />
-      </Column>
-    </HeaderBar>
-  );
+  const header = <SearchHeader label="Username or name" value={searchText} onChangeText={setSearchText} />;
   return (
     <ScreenFrame header={header}>
       {query ? (
@@ -61,5 +51,3 @@ export function PeopleSearchScreen(): ReactElement {
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({ field: { paddingRight: SPACING.sm } });

@@ -22,5 +22,8 @@ export function QueryView<Data>({ query, skeleton = <ScreenSkeleton />, children
   const { currentData, error, isFetching, refetch } = query;
   const isRefused = error !== undefined && !isTransientError(toAppError(error));
   if (currentData !== undefined && !isRefused) return children(currentData);
-  return error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
+  if (error === undefined) return skeleton;
+  // The skeleton acknowledges Retry. "Not found" has no Retry, and must not blink during a background refetch.
+  const isRetrying = isFetching && toAppError(error).code !== 'not_found';
+  return isRetrying ? skeleton : <ErrorState error={error} onRetry={refetch} />;
 }

@@ -8,6 +8,8 @@ export async function signInThroughPicker(page, accountName) {
   await page.getByRole('button', { name: 'Continue with Google' }).click();
   await page.getByLabel('Or a new account').fill(accountName);
   await page.keyboard.press('Enter');
+  // The account is stored a few timers after it shows, and a reload before that would sign out.
+  await page.waitForFunction(() => localStorage.getItem('tuckin.account')?.includes('isOnboarded'));
   await expect(page).not.toHaveURL(/sign-in/);
 }
 

@@ -8,7 +8,8 @@ import { chooseMethod } from '../support/payment_actions';
 async function watchTaps(page) {
   await page.evaluate(() => {
     window.tapCount = 0;
-    window.addEventListener('pointerdown', () => (window.tapCount += 1), { capture: true });
+    // Playwright stops a click that missed a moving target at the window and repeats it, so that is not a tap.
+    document.addEventListener('pointerdown', () => (window.tapCount += 1), { capture: true });
   });
   return () => page.evaluate(() => window.tapCount);
 }

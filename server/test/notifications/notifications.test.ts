@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { runTransaction } from '../../src/context/transaction.ts';
+import { registerDevice } from '../../src/modules/notifications/device_service.ts';
 import { notifyUsers } from '../../src/modules/notifications/notification_service.ts';
 import { getBody } from '../support/api_client.ts';
 import { startTestServer } from '../support/test_server.ts';
@@ -57,6 +59,10 @@ it('delivers the event when the push fails', async () => {
   replacePushSend(() => Promise.reject(new Error('The provider is down')));
   await notifyUsers(server.context, [user.id], CONTENT);
   expect(await socket.waitForFrame('notification')).toEqual(CONTENT);
+});
+
+it('ignores a push token whose session ended during the request', async () => {
+  await expect(registerDevice(server.context, randomUUID(), 'ExponentPushToken[late]')).resolves.toBeUndefined();
 });
 
 it('does not wait for a push that hangs', async () => {

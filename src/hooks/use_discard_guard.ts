@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { useFeedback } from './use_feedback';
+import { DISCARD_CONFIRMATION, useFeedback } from './use_feedback';
 
 /** Asks before the user leaves a screen with unsaved changes. Call the result once they are saved. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
@@ -10,15 +10,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const isSavedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const mayLeave =
-      isSavedRef.current ||
-      (await requestConfirmation({
-        title: 'Discard changes?',
-        message: "What you've entered here hasn't been saved.",
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
+    const mayLeave = isSavedRef.current || (await requestConfirmation(DISCARD_CONFIRMATION));
     if (mayLeave) navigation.dispatch(data.action);
   });
 

@@ -9,6 +9,14 @@ export interface Confirmation {
   isDestructive?: boolean;
 }
 
+export const DISCARD_CONFIRMATION: Confirmation = {
+  title: 'Discard changes?',
+  message: "What you've entered here hasn't been saved.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
 export interface Feedback {
   /** Reports a result in the snackbar. */
   showMessage: (message: string) => void;

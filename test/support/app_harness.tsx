@@ -65,7 +65,7 @@ export async function openApp(user, path = '/', dependencyOverrides = {}) {
       <ExpoRoot context={routeContext} location="/" />
     </AppProviders>,
   );
-  if (path !== '/') await act(async () => router.push(path));
+  if (path !== '/') act(() => router.push(path));
   return store;
 }
 

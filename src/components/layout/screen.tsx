@@ -9,14 +9,21 @@ import { createThemedStyles } from '@/hooks/use_theme';
 import { goBack } from '@/lib/navigation';
 import { Row } from './stacks';
 
-/** The ground of a screen: the top safe area, `header`, and the offline banner. */
-export function ScreenFrame({ header, children }: { header?: ReactNode; children: ReactNode }): ReactElement {
+interface ScreenFrameProps {
+  header?: ReactNode;
+  /** False for a pane beside another one that has the banner. */
+  hasOfflineBanner?: boolean;
+  children: ReactNode;
+}
+
+/** The background of a screen, with the top safe area, `header`, and the offline banner. */
+export function ScreenFrame({ header, hasOfflineBanner = true, children }: ScreenFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
-      <OfflineBanner />
+      {hasOfflineBanner && <OfflineBanner />}
       {children}
     </View>
   );
@@ -35,15 +42,14 @@ export function HeaderBar({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-interface ScreenProps {
+interface ScreenProps extends Omit<ScreenFrameProps, 'header'> {
   title: string;
   /** Round buttons at the right of the header. */
   actions?: ReactNode;
-  children: ReactNode;
 }
 
 /** A pushed screen, with a back button and a centred title. */
-export function Screen({ title, actions, children }: ScreenProps): ReactElement {
+export function Screen({ title, actions, ...frameProps }: ScreenProps): ReactElement {
   const styles = useStyles();
   const header = (
     <HeaderBar>
@@ -58,7 +64,7 @@ export function Screen({ title, actions, children }: ScreenProps): ReactElement 
       </Row>
     </HeaderBar>
   );
-  return <ScreenFrame header={header}>{children}</ScreenFrame>;
+  return <ScreenFrame header={header} {...frameProps} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

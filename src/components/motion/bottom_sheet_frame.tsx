@@ -38,10 +38,17 @@ function SheetFooter(footerProps: BottomSheetFooterProps): ReactElement {
 
 interface BottomSheetFrameProps extends SheetSlots {
   children: ReactNode;
+  isDraggable: boolean;
   onClose: () => void;
 }
 
-export function BottomSheetFrame({ header, footer, children, onClose }: BottomSheetFrameProps): ReactElement {
+export function BottomSheetFrame({
+  header,
+  footer,
+  children,
+  isDraggable,
+  onClose,
+}: BottomSheetFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -60,7 +67,7 @@ export function BottomSheetFrame({ header, footer, children, onClose }: BottomSh
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          enablePanDownToClose
+          enablePanDownToClose={isDraggable}
           enableOverDrag={false}
           keyboardBlurBehavior="restore"
           topInset={insets.top + SPACING.xl}

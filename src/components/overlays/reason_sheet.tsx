@@ -30,6 +30,7 @@ export function ReasonSheet({
   return (
     <Sheet
       title={title}
+      hasUnsavedChanges={reason !== '' && !suggestedReasons.includes(reason)}
       onClose={onClose}
       footer={
         <Button

@@ -53,7 +53,7 @@ export function AmountSheet({
     />
   );
   return (
-    <Sheet title={title} footer={footer} onClose={onClose}>
+    <Sheet title={title} hasUnsavedChanges={form.formState.isDirty} footer={footer} onClose={onClose}>
       {children}
       {suggestedAmounts && (
         <ChipGroup

@@ -25,6 +25,7 @@ export function RenameGroupSheet({ room, onClose }: GroupSheetProps): ReactEleme
   return (
     <Sheet
       title="Name this group"
+      hasUnsavedChanges={name !== (room.name ?? '')}
       footer={<Button label="Save" isBusy={isLoading} onPress={saveName} />}
       onClose={onClose}
     >

@@ -46,7 +46,7 @@ export function NewChatSheet({
     </>
   );
   return (
-    <Sheet title="New chat" footer={footer} onClose={onClose}>
+    <Sheet title="New chat" hasUnsavedChanges={isGroup && groupName !== ''} footer={footer} onClose={onClose}>
       <FriendPicker selectedFriends={friends} maxCount={MAX_MEMBER_COUNT - 1} onChange={setFriends} />
     </Sheet>
   );

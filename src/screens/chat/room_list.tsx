@@ -69,6 +69,7 @@ export function RoomList({ selectedRoomId }: { selectedRoomId?: string }): React
   return (
     <Screen
       title="Chats"
+      hasOfflineBanner={!selectedRoomId}
       actions={<RoundButton icon="create-outline" label="New chat" onPress={() => setIsStartingChat(true)} />}
     >
       <PagedList

@@ -4,7 +4,8 @@ import type { Choice } from '@/components/controls/choice';
 import { UnderlineTabs } from '@/components/controls/underline_tabs';
 import { PagedList } from '@/components/lists/paged_list';
 import { ListRow, THUMBNAIL_STYLE } from '@/components/rows/list_row';
-import { EmptyState } from '@/components/states/empty_state';
+
+import { NoMatchState } from '@/components/states/no_match_state';
 import { VenueList } from '@/components/venues/venue_list';
 import { AppText } from '@/components/visuals/app_text';
 import { Picture } from '@/components/visuals/picture';
@@ -50,16 +51,7 @@ export function SearchResults({ filter }: { filter: ListVenuesApiArg & SearchDis
   return (
     <>
       <UnderlineTabs label="Results" choices={KIND_CHOICES} value={kind} onChange={setKind} />
-      <ResultList
-        filter={filter}
-        emptyState={
-          <EmptyState
-            illustration="magnifier"
-            title={`No ${kind} match “${filter.query}”`}
-            hint="Check the spelling, or try a shorter search."
-          />
-        }
-      />
+      <ResultList filter={filter} emptyState={<NoMatchState query={filter.query} subject={kind} />} />
     </>
   );
 }

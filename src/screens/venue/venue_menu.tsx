@@ -90,7 +90,7 @@ export function VenueMenu({ venue, menuQuery, initialItemId, width }: VenueMenuP
           <QueryView query={menuQuery}>
             {() =>
               query ? (
-                <NoMatchState query={query} />
+                <NoMatchState query={query} subject="items" />
               ) : (
                 <EmptyState
                   illustration="cooking"

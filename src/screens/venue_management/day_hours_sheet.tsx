@@ -40,6 +40,7 @@ export function DayHoursSheet({ venue, weekday, onClose }: DayHoursSheetProps): 
   return (
     <Sheet
       title={weekday.name}
+      hasUnsavedChanges={form.formState.isDirty || mode !== savedValues.mode}
       onClose={onClose}
       footer={<Button label="Save hours" isBusy={form.formState.isSubmitting} onPress={submitForm} />}
     >

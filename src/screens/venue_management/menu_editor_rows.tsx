@@ -54,6 +54,7 @@ function RenameSheet({ venueId, category, onClose }: CategoryProps & { onClose: 
   return (
     <Sheet
       title="Rename category"
+      hasUnsavedChanges={form.formState.isDirty}
       footer={<Button label="Rename" isBusy={form.formState.isSubmitting} onPress={submitForm} />}
       onClose={onClose}
     >

@@ -41,7 +41,7 @@ export function MenuEditorScreen(): ReactElement {
     </Column>
   );
   const emptyState = query ? (
-    <NoMatchState query={query} />
+    <NoMatchState query={query} subject="items" />
   ) : (
     <EmptyState
       illustration="cooking"

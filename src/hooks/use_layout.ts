@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BREAKPOINTS, RAIL_WIDTH, SIDEBAR_WIDTH, TAB_BAR_HEIGHT } from '@/constants/layout';
+import { useLargeText } from './use_large_text';
 
 interface Masonry {
   columnCount: number;
@@ -29,6 +30,8 @@ function getMasonry(windowWidth: number): Masonry {
 export function useLayout(): Layout {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const { columnCount, gap } = getMasonry(width);
+  const hasLargeText = useLargeText();
   const isTablet = width >= BREAKPOINTS.tablet;
   const isDesktop = width >= BREAKPOINTS.desktop;
   const sideNavigationWidth = isDesktop ? SIDEBAR_WIDTH : RAIL_WIDTH;
@@ -36,7 +39,7 @@ export function useLayout(): Layout {
     isTablet,
     isDesktop,
     contentWidth: width - insets.left - insets.right - (isTablet ? sideNavigationWidth : 0),
-    masonry: getMasonry(width),
+    masonry: { columnCount: hasLargeText ? columnCount - 1 : columnCount, gap },
     tabBarInset: insets.bottom + (isTablet ? 0 : TAB_BAR_HEIGHT),
   };
 }

@@ -5,6 +5,7 @@ import { AppText } from '@/components/visuals/app_text';
 import { Icon, type IconName } from '@/components/visuals/icon';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/layout';
 import { TONES, type ColorName } from '@/constants/theme';
+import { useLargeText } from '@/hooks/use_large_text';
 import { useTheme } from '@/hooks/use_theme';
 import { Touchable } from './touchable';
 
@@ -24,7 +25,7 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
-  /** An amount shown at the far end. */
+  /** An amount shown at the far end, or below the label with large text. */
   detail?: string;
   /** A shorter pill, for rows and cards. */
   isCompact?: boolean;
@@ -49,6 +50,8 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isDetailBelow = useLargeText() && Boolean(detail);
+  const isDetailBeside = Boolean(detail) && !isDetailBelow;
   const { foreground, background } = COLORS_BY_VARIANT[isDisabled ? 'disabled' : variant];
   return (
     <Touchable
@@ -56,15 +59,21 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, isCompact && styles.compact, background && { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isDetailBelow && styles.stacked,
+        background && { backgroundColor: colors[background] },
+        style,
+      ]}
     >
       {isBusy && <ActivityIndicator size={18} color={colors[foreground]} aria-hidden />}
-      {icon && !isBusy && <Icon name={icon} size={18} color={foreground} />}
+      {icon && !isBusy && !isDetailBelow && <Icon name={icon} size={18} color={foreground} />}
       <AppText
         variant={isCompact ? 'label' : 'rowTitle'}
         color={foreground}
-        align={detail ? 'left' : 'center'}
-        isFlexible={Boolean(detail)}
+        align={isDetailBeside ? 'left' : 'center'}
+        isFlexible={isDetailBeside}
       >
         {label}
       </AppText>
@@ -80,6 +89,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: 50,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -88,5 +98,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.tile,
   },
+  stacked: { flexDirection: 'column', gap: 0 },
   compact: { minHeight: MIN_TOUCH_SIZE, gap: SPACING.xs, borderRadius: RADII.full },
 });

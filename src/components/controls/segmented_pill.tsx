@@ -37,7 +37,7 @@ export function SegmentedPill<Value extends string>({
           >
             <Row justify="center" style={[styles.segment, isSelected && styles.selected]}>
               {choice.icon && <Icon name={choice.icon} size={17} color={color} />}
-              <AppText variant="rowTitle" color={color} numberOfLines={1}>
+              <AppText variant="rowTitle" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {choice.label}
               </AppText>
             </Row>

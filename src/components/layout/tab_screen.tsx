@@ -24,7 +24,7 @@ export function TabScreen({ title, actions, children }: TabScreenProps): ReactEl
     <HeaderBar>
       <Row isFlexible style={styles.title}>
         {typeof title === 'string' ? (
-          <AppText variant="name" role="heading" numberOfLines={1}>
+          <AppText variant="name" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {title}
           </AppText>
         ) : (

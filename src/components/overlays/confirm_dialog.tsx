@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { Button } from '@/components/controls/button';
 import { Row } from '@/components/layout/stacks';
@@ -26,21 +26,23 @@ export function ConfirmDialog({
       <OverlayLayer label={title} onClose={() => onAnswer(false)}>
         <Scrim onPress={() => onAnswer(false)} />
         <DialogFrame>
-          <Dialog.Content style={styles.content}>
-            <AppText variant="title" role="heading" aria-level={2}>
-              {title}
-            </AppText>
-            <AppText color="secondaryText">{message}</AppText>
-            <Row isWrapping style={styles.actions}>
-              <Button label={cancelLabel} variant="neutral" style={styles.action} onPress={() => onAnswer(false)} />
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'danger' : 'primary'}
-                style={styles.action}
-                onPress={() => onAnswer(true)}
-              />
-            </Row>
-          </Dialog.Content>
+          <ScrollView>
+            <Dialog.Content style={styles.content}>
+              <AppText variant="title" role="heading" aria-level={2}>
+                {title}
+              </AppText>
+              <AppText color="secondaryText">{message}</AppText>
+            </Dialog.Content>
+          </ScrollView>
+          <Row isWrapping style={styles.actions}>
+            <Button label={cancelLabel} variant="neutral" style={styles.action} onPress={() => onAnswer(false)} />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              style={styles.action}
+              onPress={() => onAnswer(true)}
+            />
+          </Row>
         </DialogFrame>
       </OverlayLayer>
     </Portal>
@@ -49,6 +51,6 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, paddingTop: SPACING.md },
-  actions: { marginTop: SPACING.lg },
+  actions: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
   action: { flexGrow: 1 },
 });

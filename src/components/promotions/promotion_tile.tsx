@@ -10,6 +10,7 @@ import type { IllustrationName } from '@/constants/illustrations';
 import { RADII, SPACING } from '@/constants/layout';
 import type { GradientName } from '@/constants/theme';
 import type { Promotion } from '@/generated/api';
+import { useLargeText } from '@/hooks/use_large_text';
 import { useMoneyFormatter } from '@/hooks/use_money_formatter';
 import { describeDiscount, describeTerms } from './promotion_labels';
 
@@ -23,9 +24,10 @@ function getAppearance(promotion: Promotion): { gradient: GradientName; illustra
 
 export function PromotionTile({ promotion, isChosen }: { promotion: Promotion; isChosen: boolean }): ReactElement {
   const formatMoney = useMoneyFormatter();
+  const hasLargeText = useLargeText();
   const { gradient, illustration } = getAppearance(promotion);
   return (
-    <GradientView gradient={gradient} style={styles.tile}>
+    <GradientView gradient={gradient} style={[styles.tile, hasLargeText && styles.wideTile]}>
       <Column gap="xxs" isFlexible>
         <Row gap="xs">
           <AppText variant="title">{describeDiscount(promotion, formatMoney)}</AppText>
@@ -38,7 +40,7 @@ export function PromotionTile({ promotion, isChosen }: { promotion: Promotion; i
           {describeTerms(promotion, formatMoney)}
         </AppText>
       </Column>
-      <Illustration name={illustration} size={44} />
+      {!hasLargeText && <Illustration name={illustration} size={44} />}
     </GradientView>
   );
 }
@@ -54,4 +56,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADII.sheet,
   },
+  wideTile: { width: 330 },
 });

@@ -4,6 +4,7 @@ import { Touchable } from '@/components/controls/touchable';
 import { Column, Row } from '@/components/layout/stacks';
 import { AppText } from '@/components/visuals/app_text';
 import { RADII, SPACING } from '@/constants/layout';
+import { useLargeText } from '@/hooks/use_large_text';
 import { createThemedStyles } from '@/hooks/use_theme';
 
 /** The style of a tile's `leading` picture. */
@@ -34,15 +35,16 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const maxLineCount = useLargeText() ? 4 : 2;
   const content = (
     <Row gap="md">
       {leading}
       <Column gap="xxs" isFlexible>
-        <AppText variant="rowTitle" numberOfLines={2}>
+        <AppText variant="rowTitle" numberOfLines={maxLineCount}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" numberOfLines={2}>
+          <AppText variant="secondary" numberOfLines={maxLineCount}>
             {subtitle}
           </AppText>
         ) : null}

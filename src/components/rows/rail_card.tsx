@@ -5,6 +5,7 @@ import { AppText } from '@/components/visuals/app_text';
 import { Picture } from '@/components/visuals/picture';
 import type { IllustrationName } from '@/constants/illustrations';
 import { RADII, SPACING } from '@/constants/layout';
+import { useLargeText } from '@/hooks/use_large_text';
 import { createThemedStyles } from '@/hooks/use_theme';
 
 interface RailCardProps {
@@ -29,14 +30,16 @@ export function RailCard({
   onPress,
 }: RailCardProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useLargeText();
+  const maxLineCount = hasLargeText ? 2 : 1;
   return (
-    <Touchable label={label} style={styles.card} onPress={onPress}>
+    <Touchable label={label} style={[styles.card, hasLargeText && styles.wideCard]} onPress={onPress}>
       <Picture url={pictureUrl} illustration={illustration} style={styles.picture} />
       <Column gap="xxs" isFlexible>
-        <AppText variant="rowTitle" numberOfLines={1}>
+        <AppText variant="rowTitle" numberOfLines={maxLineCount}>
           {title}
         </AppText>
-        <AppText variant="caption" numberOfLines={1}>
+        <AppText variant="caption" numberOfLines={maxLineCount}>
           {subtitle}
         </AppText>
       </Column>
@@ -55,5 +58,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.fill,
   },
+  wideCard: { width: 330 },
   picture: { width: 48, height: 48, borderRadius: RADII.tile },
 }));

@@ -6,6 +6,7 @@ import { Column, Row } from '@/components/layout/stacks';
 import { AppText } from '@/components/visuals/app_text';
 import { Icon, type IconName } from '@/components/visuals/icon';
 import { SPACING } from '@/constants/layout';
+import { useLargeText } from '@/hooks/use_large_text';
 
 interface RowContentProps {
   icon?: IconName;
@@ -24,6 +25,7 @@ export function InfoRow({
   isDestructive,
   children,
 }: RowContentProps & { children?: ReactNode }): ReactElement {
+  const hasLargeText = useLargeText();
   return (
     <Row gap="md" style={styles.row}>
       {icon && <Icon name={icon} size={22} color={isDestructive ? 'error' : 'secondaryText'} />}
@@ -31,9 +33,10 @@ export function InfoRow({
         <AppText variant="rowTitle" color={isDestructive ? 'error' : 'text'}>
           {title}
         </AppText>
+        {value && hasLargeText ? <AppText color="secondaryText">{value}</AppText> : null}
         {description ? <AppText variant="secondary">{description}</AppText> : null}
       </Column>
-      {value ? (
+      {value && !hasLargeText ? (
         <AppText color="secondaryText" align="right" numberOfLines={2} style={styles.value}>
           {value}
         </AppText>

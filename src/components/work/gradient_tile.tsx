@@ -9,6 +9,10 @@ import { Illustration } from '@/components/visuals/illustration';
 import type { IllustrationName } from '@/constants/illustrations';
 import { RADII, SPACING } from '@/constants/layout';
 import type { GradientName } from '@/constants/theme';
+import { useLargeText } from '@/hooks/use_large_text';
+
+const MIN_TILE_WIDTH = 136;
+const MIN_SMALL_TILE_WIDTH = 84;
 
 export interface GradientTileProps {
   title: string;
@@ -29,10 +33,11 @@ export function GradientTile({
   badgeCount = 0,
   onPress,
 }: GradientTileProps): ReactElement {
+  const flexBasis = (description ? MIN_TILE_WIDTH : MIN_SMALL_TILE_WIDTH) * (useLargeText() ? 2 : 1);
   return (
     <Touchable
       label={[title, description, badgeCount].filter(Boolean).join(', ')}
-      style={[styles.target, !description && styles.smallTarget]}
+      style={[styles.target, { flexBasis }]}
       onPress={onPress}
     >
       <GradientView gradient={gradient} style={[styles.tile, !description && styles.smallTile]}>
@@ -58,8 +63,7 @@ export function TileGrid({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { flexGrow: 1, flexBasis: 136, borderRadius: RADII.sheet },
-  smallTarget: { flexBasis: 84 },
+  target: { flexGrow: 1, borderRadius: RADII.sheet },
   smallTile: { gap: SPACING.xs, padding: SPACING.md },
   tile: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.sheet },
 });

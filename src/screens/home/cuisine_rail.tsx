@@ -48,7 +48,12 @@ export function CuisineRail({ filter, selectedCuisine, onSelect }: CuisineRailPr
               size={36}
               style={[styles.disc, isSelected && styles.selectedDisc]}
             />
-            <AppText variant="caption" color={isSelected ? 'primary' : 'text'} numberOfLines={1}>
+            <AppText
+              variant="caption"
+              color={isSelected ? 'primary' : 'text'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
               {name}
             </AppText>
           </Touchable>

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import type { Choice } from '@/components/controls/choice';
 import { SegmentedPill } from '@/components/controls/segmented_pill';
 import { SearchButton } from '@/components/forms/search_field';
-import { DOCK_CARD_INSET } from '@/components/layout/floating_dock';
+import { AdaptiveRow } from '@/components/layout/adaptive_row';
+import { useDockCardInset } from '@/components/layout/floating_dock';
 import { Section } from '@/components/layout/section';
 import { Column, Row } from '@/components/layout/stacks';
 import { FriendPicksRail } from '@/components/posts/friend_picks_rail';
@@ -13,6 +14,7 @@ import { VenueFilterButton } from '@/components/venues/venue_filter_button';
 import type { VenueFilter } from '@/components/venues/venue_filter_sheet';
 import { VenueList } from '@/components/venues/venue_list';
 import type { VenueType } from '@/generated/api';
+import { useLargeText } from '@/hooks/use_large_text';
 import { useLayout } from '@/hooks/use_layout';
 import type { Position } from '@/lib/device/location';
 import { CuisineRail } from './cuisine_rail';
@@ -65,28 +67,27 @@ function NoVenuesState({
 
 export const HomeFeed = memo(function HomeFeed(position: Position): ReactElement {
   const { isTablet, tabBarInset } = useLayout();
+  const hasLargeText = useLargeText();
+  const dockCardInset = useDockCardInset();
   const [category, setCategory] = useState<{ type: VenueType; cuisine?: string }>({ type: 'restaurant' });
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const { type, cuisine } = category;
 
+  const typeSwitch = (
+    <Column style={!hasLargeText && styles.typeSwitch}>
+      <SegmentedPill
+        label="Kind of place"
+        choices={TYPE_CHOICES}
+        value={type}
+        onChange={(newType) => setCategory({ type: newType })}
+      />
+    </Column>
+  );
   const header = (
     <Column gap="lg">
-      <Row>
-        <Column isFlexible>
-          <SearchButton
-            label={isTablet ? 'Search places and dishes' : 'Search'}
-            onPress={() => router.push('/search')}
-          />
-        </Column>
-        <Column style={styles.typeSwitch}>
-          <SegmentedPill
-            label="Kind of place"
-            choices={TYPE_CHOICES}
-            value={type}
-            onChange={(newType) => setCategory({ type: newType })}
-          />
-        </Column>
-      </Row>
+      <AdaptiveRow trailing={typeSwitch}>
+        <SearchButton label={isTablet ? 'Search places and dishes' : 'Search'} onPress={() => router.push('/search')} />
+      </AdaptiveRow>
       <CuisineRail
         filter={{ ...position, type }}
         selectedCuisine={cuisine}
@@ -107,7 +108,7 @@ export const HomeFeed = memo(function HomeFeed(position: Position): ReactElement
       filter={{ ...position, ...category, ...filter }}
       header={header}
       emptyState={<NoVenuesState filter={filter} onChange={setFilter} />}
-      bottomInset={tabBarInset + 2 * DOCK_CARD_INSET}
+      bottomInset={tabBarInset + 2 * dockCardInset}
     />
   );
 });

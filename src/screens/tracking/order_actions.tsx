@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/controls/button';
-import { Column, Row } from '@/components/layout/stacks';
+
+import { AdaptiveRow } from '@/components/layout/adaptive_row';
 import { isOrderCompleted } from '@/components/orders/order_labels';
 import type { Order } from '@/generated/api';
 import { useAccount } from '@/hooks/use_account';
@@ -32,14 +33,10 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
   }
   if (isFailedSplit && isOrganiser)
     return <Button label="Restore cart" icon="bag-handle" onPress={() => restoreSplit(order)} />;
+  const postButton = <Button label="Post this meal" icon="camera-outline" variant="tonal" onPress={startPost} />;
   return (
-    <Row>
-      {isOrderCompleted(order) && (
-        <Button label="Post this meal" icon="camera-outline" variant="tonal" onPress={startPost} />
-      )}
-      <Column isFlexible>
-        <Button label="Reorder" icon="repeat" onPress={() => repeatOrder(order)} />
-      </Column>
-    </Row>
+    <AdaptiveRow leading={isOrderCompleted(order) && postButton}>
+      <Button label="Reorder" icon="repeat" onPress={() => repeatOrder(order)} />
+    </AdaptiveRow>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/controls/button';
-import { Column, Row } from '@/components/layout/stacks';
+
+import { AdaptiveRow } from '@/components/layout/adaptive_row';
 import { PayShareButton } from '@/components/splits/pay_share_button';
 import type { Order, SplitShare } from '@/generated/api';
 import { useFeedback } from '@/hooks/use_feedback';
@@ -21,11 +22,10 @@ export function ShareActions({ order, share }: { order: Order; share: SplitShare
   }
 
   return (
-    <Row>
-      <Button label="Decline" variant="neutral" isBusy={isDeclining} onPress={declineWithConsent} />
-      <Column isFlexible>
-        <PayShareButton order={order} share={share} />
-      </Column>
-    </Row>
+    <AdaptiveRow
+      leading={<Button label="Decline" variant="neutral" isBusy={isDeclining} onPress={declineWithConsent} />}
+    >
+      <PayShareButton order={order} share={share} />
+    </AdaptiveRow>
   );
 }

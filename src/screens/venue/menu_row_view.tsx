@@ -10,8 +10,9 @@ import { ProductTile } from './product_tile';
 
 const MIN_COLUMN_WIDTH: Record<VenueType, number> = { restaurant: 330, grocery: 126 };
 
-export function getMenuColumnCount(venue: Venue, width: number): number {
-  return Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH[venue.type]));
+export function getMenuColumnCount(venue: Venue, width: number, hasLargeText: boolean): number {
+  const columnWidth = MIN_COLUMN_WIDTH[venue.type] * (hasLargeText ? 1.5 : 1);
+  return Math.max(1, Math.floor(width / columnWidth));
 }
 
 interface MenuRowViewProps {

@@ -3,12 +3,13 @@ import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from '
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UNDERLINE_TABS_HEIGHT, UnderlineTabs } from '@/components/controls/underline_tabs';
-import { DOCK_CARD_INSET } from '@/components/layout/floating_dock';
+import { useDockCardInset } from '@/components/layout/floating_dock';
 import { EmptyState } from '@/components/states/empty_state';
 import { NoMatchState } from '@/components/states/no_match_state';
 import { QueryView, type QueryResult } from '@/components/states/query_view';
 import { HEADER_HEIGHT, SPACING } from '@/constants/layout';
 import type { MenuItem, Venue } from '@/generated/api';
+import { useLargeText } from '@/hooks/use_large_text';
 import { usePullToRefresh } from '@/hooks/use_pull_to_refresh';
 import { buildMenuRows, createMenuSearch, type MenuRow } from '@/utils/menu_rows';
 import { ItemSheet } from './item_sheet';
@@ -29,6 +30,7 @@ interface VenueMenuProps {
 
 export function VenueMenu({ venue, menuQuery, initialItemId, width }: VenueMenuProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const dockCardInset = useDockCardInset();
   const pullToRefresh = usePullToRefresh(menuQuery.refetch);
   const listRef = useRef<FlashListRef<MenuRow>>(null);
   const [openItemId, setOpenItemId] = useState(initialItemId);
@@ -36,7 +38,7 @@ export function VenueMenu({ venue, menuQuery, initialItemId, width }: VenueMenuP
   const query = useDeferredValue(searchText ?? '');
 
   const items = menuQuery.currentData?.items;
-  const columnCount = getMenuColumnCount(venue, width);
+  const columnCount = getMenuColumnCount(venue, width, useLargeText());
   const searchMenu = useMemo(() => createMenuSearch(items ?? []), [items]);
   const rows = useMemo(() => buildMenuRows(searchMenu(query), columnCount), [searchMenu, query, columnCount]);
   const openItem = items?.find(({ id }) => id === openItemId);
@@ -101,7 +103,7 @@ export function VenueMenu({ venue, menuQuery, initialItemId, width }: VenueMenuP
             }
           </QueryView>
         }
-        contentContainerStyle={{ paddingBottom: insets.bottom + DOCK_CARD_INSET + SPACING.lg }}
+        contentContainerStyle={{ paddingBottom: insets.bottom + dockCardInset + SPACING.lg }}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         progressViewOffset={topBarHeight}

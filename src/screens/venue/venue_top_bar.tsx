@@ -39,7 +39,7 @@ export function VenueTopBar({
           <BackButton variant={variant} />
           <Column isFlexible>
             {isSolid && (
-              <AppText variant="section" numberOfLines={1}>
+              <AppText variant="section" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {venue.name}
               </AppText>
             )}

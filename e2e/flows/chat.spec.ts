@@ -43,6 +43,14 @@ test('messages written offline and messages missed both arrive', async ({ server
     .toMatchObject([{ text: 'Two' }, { text: 'One' }, { text: 'Missed' }]);
 });
 
+test('the list and a room side by side show one offline banner', async ({ serverUrl, openApp }) => {
+  const { ada, room } = await createDirectChat(serverUrl);
+  const page = await openApp(ada, `/chats/${room.id}`, { viewport: { width: 1280, height: 844 } });
+  await getMessageInput(page).waitFor();
+  await page.context().setOffline(true);
+  await expect(page.getByText('No connection.').filter({ visible: true })).toHaveCount(1);
+});
+
 test('a refused message is sent on retry', async ({ serverUrl, openApp }) => {
   const { ada, grace, room, roomPath } = await createDirectChat(serverUrl);
   const page = await openApp(ada, roomPath);

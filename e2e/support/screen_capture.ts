@@ -15,6 +15,12 @@ const VARIANTS = [
   { viewport: { width: 1280, height: 844 }, overviewSchemes: ['light'] },
 ];
 
+/** Waits `delayMs` for transitions, and then for the rendering that a busy machine has not yet finished. */
+async function waitUntilSettled(page, delayMs) {
+  await page.waitForTimeout(delayMs);
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 3_000 })));
+}
+
 async function expectNoAxeViolations(page, captureName) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -44,10 +50,10 @@ export async function captureScreen(page, screenName) {
   await page.mouse.move(0, 0);
   for (const { viewport, overviewSchemes } of VARIANTS) {
     await page.setViewportSize(viewport);
-    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await waitUntilSettled(page, SETTLE_DELAY_MS);
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(SETTLE_DELAY_MS / 3);
+      await waitUntilSettled(page, SETTLE_DELAY_MS / 3);
       const captureName = `${screenName}/${viewport.width}_${colorScheme}`;
       const input = await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${captureName}.png` });
       if (!overviewSchemes.includes(colorScheme)) continue;

@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createMenuItem, createScenario, createUser, createVenue } from '../support/api_fixtures';
-import { openApp, pressControl, server, setDevicePosition, typeText } from '../support/app_harness';
+import { openApp, pressControl, server, setDevicePosition, setFontScale, typeText } from '../support/app_harness';
+import { uploadPhoto } from '../support/social_fixtures';
+import { startTcpProxy } from '../support/tcp_proxy';
 
 function createNeighbor({ venue }, fields) {
   return createVenue(server.url, { lat: venue.lat, lng: venue.lng, ...fields });
@@ -59,6 +61,28 @@ describe('Home', () => {
     expect(await screen.findByText('Closed · 0.9 km')).toBeOnTheScreen();
   });
 
+  it.each([
+    [1, 2],
+    [2, 1],
+  ])('at a font scale of %d has %d columns', async (fontScale, columnCount) => {
+    setFontScale(fontScale);
+    await openApp((await createScenario(server.url)).customer);
+    await screen.findByText('Test Kitchen');
+    expect(screen.UNSAFE_getByProps({ masonry: true }).props.numColumns).toBe(columnCount);
+  });
+
+  it("loads a cover's thumbnail, and not its full size", async () => {
+    const { customer, staff, venue } = await createScenario(server.url);
+    const cover = await uploadPhoto(staff);
+    await staff.api.patch(`/venues/${venue.id}`, { coverMediaId: cover.id });
+    await openApp(customer);
+    await screen.findByText('Test Kitchen');
+    const imageSources = screen.UNSAFE_getAllByType('ExpoImage').map(({ props }) => props.source);
+    expect(imageSources.filter((source) => String(source).includes(cover.id))).toEqual([
+      `${server.url}/media/${cover.id}/thumbnail`,
+    ]);
+  });
+
   it('remembers a favourite', async () => {
     await openApp((await createScenario(server.url)).customer);
     await pressControl('Add Test Kitchen to favourites');
@@ -95,6 +119,19 @@ describe('Venue', () => {
   it('asks for a required option before adding', async () => {
     await openPizzaSheet();
     expect(await screen.findByRole('button', { name: /^Choose size/ })).toBeDisabled();
+  });
+
+  it('shows the cached menu on a second visit while the server is unreachable', async () => {
+    const { customer } = await createScenario(server.url);
+    const proxy = await startTcpProxy(server.url);
+    await openApp(customer, '/', { apiUrl: proxy.url });
+    await pressControl(/^Test Kitchen,/);
+    await screen.findByText('Margherita');
+    await pressControl('Back');
+    await waitFor(() => expect(screen.queryByText('Margherita')).toBeNull());
+    proxy.stopProxy();
+    await pressControl(/^Test Kitchen,/);
+    expect(await screen.findByText('Margherita')).toBeOnTheScreen();
   });
 
   it('lists allergens', async () => {

@@ -66,6 +66,34 @@ it('closes one day and keeps the others', async () => {
   await expectSaved(scenario, '', { openingHours: [mondayHours] });
 });
 
+describe('closing a sheet', () => {
+  async function closeEditedHours() {
+    await openManagement('/hours', { venue: { openingHours: [{ day: 5, open: '09:00', close: '17:00' }] } });
+    await pressControl(/^Friday/);
+    await typeText('Closes', '23:15');
+    await pressControl('Close');
+  }
+
+  it('keeps what was typed after "Keep editing"', async () => {
+    await closeEditedHours();
+    await pressControl('Keep editing');
+    expect(await screen.findByLabelText('Closes')).toHaveDisplayValue('23:15');
+  });
+
+  it('closes after "Discard"', async () => {
+    await closeEditedHours();
+    await pressControl('Discard');
+    await waitFor(() => expect(screen.queryByText('Save hours')).toBeNull());
+  });
+
+  it('closes without a question when nothing changed', async () => {
+    await openManagement('/hours');
+    await pressControl(/^Friday/);
+    await pressControl('Close');
+    await waitFor(() => expect(screen.queryByText('Save hours')).toBeNull());
+  });
+});
+
 it('shows a refused time zone beside its field', async () => {
   await openManagement('/details');
   await typeText('Time zone', 'EST');

@@ -1,9 +1,11 @@
 // Renders the whole app, on its native code paths, against a real server that each test file has to itself.
+import { setImmediate } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { ExpoRoot, router } from 'expo-router';
+import { Dimensions } from 'react-native';
 import { AppProviders } from '@/components/shell/app_providers';
 import { deleteToken } from '@/lib/storage/token_storage';
 import { startAppRuntime } from '@/services/app_runtime';
@@ -21,7 +23,7 @@ let runtime;
 let reportedErrors;
 
 async function closeApp() {
-  cleanup();
+  await cleanupAsync();
   await runtime?.stopRuntime();
   runtime = undefined;
 }
@@ -36,6 +38,7 @@ beforeEach(() => {
   reportedErrors = [];
   jest.clearAllMocks();
   setDevicePosition(null);
+  setFontScale(1);
 });
 
 afterEach(async () => {
@@ -72,7 +75,10 @@ export async function openApp(user, path = '/', dependencyOverrides = {}) {
 /** Presses the control once it is there and enabled. */
 export async function pressControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => void fireEvent.press(control));
+  fireEvent.press(control);
+  // The handler's promises settle before the first call resolves, and React renders their result before the second.
+  await setImmediate();
+  await setImmediate();
 }
 
 export async function typeText(label, text) {
@@ -82,6 +88,10 @@ export async function typeText(label, text) {
 export function setConnected(isConnected) {
   const [listener] = NetInfo.addEventListener.mock.lastCall;
   act(() => void listener({ isConnected }));
+}
+
+export function setFontScale(fontScale) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
 }
 
 /** Puts the device at `position`, or denies the location permission when it is null. */

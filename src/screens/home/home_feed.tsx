@@ -7,7 +7,7 @@ import { SearchButton } from '@/components/forms/search_field';
 import { AdaptiveRow } from '@/components/layout/adaptive_row';
 import { useDockCardInset } from '@/components/layout/floating_dock';
 import { Section } from '@/components/layout/section';
-import { Column, Row } from '@/components/layout/stacks';
+import { Column } from '@/components/layout/stacks';
 import { FriendPicksRail } from '@/components/posts/friend_picks_rail';
 import { EmptyState } from '@/components/states/empty_state';
 import { VenueFilterButton } from '@/components/venues/venue_filter_button';

@@ -47,7 +47,6 @@ export function ItemList<Item extends { id: string }>(props: ItemListProps<Item>
   return (
     <View style={[{ flex: 1 }, !isMasonry && READING_WIDTH_STYLE]}>
       <FlashList
-        key={columnCount}
         data={items}
         masonry={isMasonry}
         numColumns={columnCount}

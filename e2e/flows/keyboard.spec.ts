@@ -42,3 +42,16 @@ test('Escape closes a dialog and returns the focus to its opener', async ({ serv
   await page.keyboard.press('Escape');
   await expect(getButton(page, 'Sort and filter')).toBeFocused();
 });
+
+test('Escape reaches a sheet whose focused control was removed', async ({ serverUrl, openApp }) => {
+  const lunchHours = { day: 5, open: '11:00', close: '14:00' };
+  const { staff, venue } = await createScenario(serverUrl, {
+    venue: { openingHours: [lunchHours, { ...lunchHours, open: '18:00', close: '22:00' }] },
+  });
+  const page = await openApp(staff, `/manage/${venue.id}/hours`);
+  await getButton(page, /^Friday/).click();
+  await getButton(page, 'Remove these hours').last().click();
+  await expect(getButton(page, 'Remove these hours')).toHaveCount(0);
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog', { name: 'Discard changes?' })).toBeVisible();
+});

@@ -31,6 +31,9 @@ test('venue management', async ({ serverUrl, openApp }) => {
   await getButton(page, /^Friday/).click();
   await page.getByRole('radio', { name: 'Hours' }).click();
   await captureScreen(page, 'manage_hours_day');
+  await page.keyboard.press('Escape');
+  await getButton(page, 'Keep editing').waitFor();
+  await captureScreen(page, 'manage_hours_discard');
 
   await capturePaths(page, { manage_menu: `${venuePath}/menu` });
   await getButton(page, /^Margherita pizza/).click();

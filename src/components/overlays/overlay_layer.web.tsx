@@ -25,10 +25,18 @@ function trapFocus(event: KeyboardEvent<HTMLElement>): void {
 export function OverlayLayer({ label, onClose, children }: OverlayLayerProps): ReactElement {
   const layerRef = useRef<HTMLDivElement>(null);
   useEffect(() => {
+    const layer = layerRef.current;
+    if (!layer) return;
     const previousElement = document.activeElement;
-    layerRef.current?.focus();
-    layerRef.current?.animate({ opacity: [0, 1] }, OVERLAY_FADE_MS);
+    layer.focus();
+    layer.animate({ opacity: [0, 1] }, OVERLAY_FADE_MS);
+    // Removing the focused control moves the focus to <body>, where Escape and Tab would bypass the layer.
+    const observer = new MutationObserver(() => {
+      if (document.activeElement === document.body) layer.focus({ preventScroll: true });
+    });
+    observer.observe(layer, { childList: true, subtree: true });
     return () => {
+      observer.disconnect();
       if (previousElement instanceof HTMLElement) previousElement.focus({ preventScroll: true });
     };
   }, []);

@@ -137,7 +137,8 @@ test('tracking catches up on what happened while offline', async ({ serverUrl, o
 
 test("Home's filter stays open when the number of columns changes", async ({ serverUrl, openApp }) => {
   const page = await openApp((await createScenario(serverUrl)).customer);
-  await getButton(page, /^Sort and filter/).click();
+  await getText(page, 'Test Kitchen').waitFor();
+  await getButton(page, 'Sort and filter').click();
   await page.setViewportSize({ width: 1280, height: 844 });
   await getText(page, 'Search places and dishes').waitFor();
   await expect(page.getByRole('dialog', { name: 'Sort and filter' })).toBeVisible();

@@ -4,7 +4,8 @@ import { Button } from '@/components/controls/button';
 import { Column, Row } from '@/components/layout/stacks';
 import { Notice } from '@/components/states/notice';
 import { AppText } from '@/components/visuals/app_text';
-import { SPACING } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
+import { TYPOGRAPHY } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/use_app_store';
 import { useDependencies } from '@/hooks/use_dependencies';
 import { useErrorFormatter } from '@/hooks/use_error_formatter';
@@ -40,7 +41,7 @@ export function SignInControls(): ReactElement {
         onIdToken={submitIdToken}
         onFailure={() => setErrorMessage("Google sign-in didn't finish. Please try again.")}
       />
-      <Column>
+      <Column style={styles.legal}>
         {hasTerms && (
           <AppText variant="caption" align="center">
             By continuing you accept our terms.
@@ -56,4 +57,8 @@ export function SignInControls(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ link: { paddingHorizontal: SPACING.sm } });
+const styles = StyleSheet.create({
+  // Reserved before the configuration loads, so that the sign-in button does not move during a press.
+  legal: { minHeight: TYPOGRAPHY.caption.lineHeight + MIN_TOUCH_SIZE },
+  link: { paddingHorizontal: SPACING.sm },
+});
